@@ -1,0 +1,2 @@
+rubric: sport
+strong: [футбол*, football*, матч~]

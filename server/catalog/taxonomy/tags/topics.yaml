@@ -1,0 +1,3 @@
+- key: energy
+  labels: {uk: Енергетика, en: Energy, ru: Энергетика}
+  match: [енергети*]
