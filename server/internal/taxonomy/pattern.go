@@ -61,7 +61,7 @@ func parseWordPattern(source string) (wordPattern, error) {
 		stem, marker = source[:len(source)-1], last
 	}
 	tokens := tokenize(stem, math.MaxInt)
-	if len(tokens) != 1 || tokens[0].source != stem || tokens[0].folded == "" {
+	if len(tokens) != 1 || tokens[0].source != trimPossessive(stem) || tokens[0].folded == "" {
 		return wordPattern{}, fmt.Errorf("word %q must be letters and digits, optionally followed by ~ or *", source)
 	}
 	if marker == wildcardMarker && utf8.RuneCountInString(stem) < minWildcardStemLength {
