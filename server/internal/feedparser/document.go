@@ -1,0 +1,73 @@
+package feedparser
+
+import (
+	"bytes"
+	"fmt"
+	"mime"
+	"regexp"
+	"strings"
+
+	"github.com/mmcdole/gofeed"
+	"golang.org/x/net/html/charset"
+	"golang.org/x/text/encoding"
+	"golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
+)
+
+const utf8ByteOrderMark = "\ufeff"
+
+// forbiddenReferencePattern matches references to the control characters and noncharacters that XML 1.0 excludes.
+var forbiddenReferencePattern = regexp.MustCompile(
+	`&#(0*([0-8]|1[124-9]|2\d|3[01]|6553[45])|[xX]0*([0-8bBcCeEfF]|1[0-9a-fA-F]|[fF]{3}[eEfF]));`)
+
+// decodeDocument converts document to UTF-8 when a byte order mark or contentType gives its
+// charset. The result then starts with a byte order mark, which keeps gofeed from decoding it
+// again by the XML declaration. Any other document is left for gofeed to decode.
+func decodeDocument(document []byte, contentType string) ([]byte, error) {
+	_, parameters, _ := mime.ParseMediaType(contentType)
+	declaredEncoding, _ := charset.Lookup(parameters["charset"])
+	if declaredEncoding == nil {
+		if !bytes.HasPrefix(document, []byte("\xff\xfe")) && !bytes.HasPrefix(document, []byte("\xfe\xff")) {
+			return document, nil
+		}
+		declaredEncoding = encoding.Nop
+	}
+	decoded, _, err := transform.Append(unicode.BOMOverride(declaredEncoding.NewDecoder()), []byte(utf8ByteOrderMark), document)
+	if err != nil {
+		return nil, fmt.Errorf("decode feed with Content-Type %q: %w", contentType, err)
+	}
+	return decoded, nil
+}
+
+// repairXML fixes the two faults for which the XML decoder rejects a whole feed: a reference to a
+// forbidden character, and a bare "<" in text. Escaping is harmless inside CDATA too, because
+// every text value is entity-decoded later.
+func repairXML(document []byte) []byte {
+	if forbiddenReferencePattern.Match(document) {
+		document = forbiddenReferencePattern.ReplaceAll(document, nil)
+	}
+	var repaired []byte
+	copiedLength := 0
+	for index := 0; index+1 < len(document); index++ {
+		if document[index] == '<' && strings.IndexByte(" =-.$0123456789", document[index+1]) >= 0 {
+			repaired = append(append(repaired, document[copiedLength:index]...), "&lt;"...)
+			copiedLength = index + 1
+		}
+	}
+	if repaired == nil {
+		return document
+	}
+	return append(repaired, document[copiedLength:]...)
+}
+
+// hasUndecodableTitles tells a wrong charset, which would leave every title without its letters,
+// from the single invalid byte of a truncated string.
+func hasUndecodableTitles(feed *gofeed.Feed) bool {
+	undecodableCount := 0
+	for _, item := range feed.Items {
+		if strings.Contains(item.Title, "\uFFFD\uFFFD\uFFFD\uFFFD") {
+			undecodableCount++
+		}
+	}
+	return undecodableCount > len(feed.Items)/2
+}
