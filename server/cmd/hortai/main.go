@@ -31,6 +31,8 @@ func newRootCommand() *cobra.Command {
 	}
 	root.AddCommand(
 		newMigrateCommand(),
+		newInspectFeedCommand(),
+		newListFeedsCommand(),
 	)
 	return root
 }

@@ -1,0 +1,2 @@
+# Sponsor cards that the app shows in the feed. docs/sources.md describes the fields.
+[]

@@ -1,0 +1,20 @@
+package fetcher
+
+import (
+	"fmt"
+	"os"
+)
+
+// ReadFile returns the file at path as if documentURL had served it, under the same size limit.
+func ReadFile(path, documentURL string, maxSize int64) (Response, error) {
+	file, err := os.Open(path) //nolint:gosec // The operator names the file.
+	if err != nil {
+		return Response{}, err
+	}
+	defer func() { _ = file.Close() }()
+	body, err := readLimited(file, maxSize)
+	if err != nil {
+		return Response{}, fmt.Errorf("%s: %w", path, err)
+	}
+	return Response{URL: documentURL, Body: body}, nil
+}
