@@ -1,0 +1,32 @@
+import path from 'node:path';
+
+import { build } from 'esbuild';
+
+import { buildWidgetBundle } from './buildWidgetBundle';
+
+/** Returns one self-contained HTML document that executes and draws the real layouts. */
+export async function buildPreviewPage(): Promise<string> {
+  const bundles = {
+    ios: await buildWidgetBundle('ios'),
+    android: await buildWidgetBundle('android'),
+  };
+  const { outputFiles } = await build({
+    entryPoints: [path.join(__dirname, 'previewPage.tsx')],
+    define: { WIDGET_BUNDLES: JSON.stringify(bundles) },
+    loader: { '.ttf': 'dataurl' },
+    tsconfigRaw: { compilerOptions: { jsx: 'react-jsx' } },
+    bundle: true,
+    minify: true,
+    write: false,
+    // esbuild requires a directory to name its two outputs, although it writes neither.
+    outdir: 'preview',
+  });
+  const [script, styleSheet] = outputFiles.map((file) => file.text);
+  return `<!doctype html>
+<html lang="en">
+  <meta charset="utf-8" />
+  <title>Widget preview</title>
+  <style>${styleSheet}</style>
+  <body><main></main><script>${script}</script></body>
+</html>`;
+}

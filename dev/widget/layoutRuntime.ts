@@ -1,0 +1,64 @@
+import type { LayoutProps } from '@/widget/layoutProps';
+
+export const PLATFORMS = ['ios', 'android'] as const;
+
+export type WidgetPlatform = (typeof PLATFORMS)[number];
+
+export interface RegisteredWidget {
+  /** The source text of the layout function. */
+  layout: string;
+  initialProps: LayoutProps;
+}
+
+/** What Xcode or Gradle embeds in the app. */
+export interface WidgetBundle {
+  runtimeScript: string;
+  widgets: Record<string, RegisteredWidget>;
+}
+
+export interface LayoutModifier {
+  $type: string;
+  [parameter: string]: unknown;
+}
+
+/** A view in a layout's output, as the native renderer receives it. */
+export interface LayoutNode {
+  type: string;
+  props: { modifiers?: LayoutModifier[]; children?: unknown; [name: string]: unknown };
+}
+
+/** Evaluates `script` in a global scope of its own: the runtime defines `Text` and `Image`. */
+export type ScriptEvaluator = (script: string) => unknown;
+
+export type LayoutRenderer = (layout: string, props: object, environment: object) => LayoutNode;
+
+/** Loads the widget runtime, and returns a function that calls it as the native code does. */
+export function createLayoutRenderer(
+  evaluateScript: ScriptEvaluator,
+  runtimeScript: string,
+): LayoutRenderer {
+  evaluateScript(runtimeScript);
+  return (layout, props, environment) => {
+    evaluateScript(`globalThis.__expoWidgetLayout = (${layout})`);
+    const call = `__expoWidgetRender(${JSON.stringify(props)}, ${JSON.stringify(environment)})`;
+    return evaluateScript(call) as LayoutNode;
+  };
+}
+
+export function getChildren(node: LayoutNode): LayoutNode[] {
+  return [node.props.children].flat(Infinity).filter(Boolean) as LayoutNode[];
+}
+
+export function findModifier(node: LayoutNode, type: string): LayoutModifier | undefined {
+  return node.props.modifiers?.find((modifier) => modifier.$type === type);
+}
+
+/** Returns the environment that WidgetKit supplies on iOS 17 and later. */
+export function createIosEnvironment(overrides: object): object {
+  return {
+    colorScheme: 'light',
+    widgetRenderingMode: 'fullColor',
+    widgetContentMargins: { top: 16, bottom: 16, leading: 16, trailing: 16 },
+    ...overrides,
+  };
+}
