@@ -30,7 +30,10 @@ func newRootCommand() *cobra.Command {
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
 	root.AddCommand(
+		newServeCommand(),
 		newMigrateCommand(),
+		newInspectPageCommand(),
+		newListFeedbackCommand(),
 		newInspectFeedCommand(),
 		newListFeedsCommand(),
 	)

@@ -5,7 +5,6 @@ import (
 	"net/url"
 	"slices"
 	"strings"
-	"unicode/utf8"
 
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/atom"
@@ -13,12 +12,6 @@ import (
 	"hortai/server/internal/htmlnode"
 	"hortai/server/internal/plaintext"
 	"hortai/server/internal/weburl"
-)
-
-const (
-	maxTagCount = 20
-	// maxTagLength drops the headlines and search phrases that some sites put among their keywords.
-	maxTagLength = 50
 )
 
 // metadata is what a page declares about itself, outside its article text.
@@ -32,7 +25,7 @@ type metadata struct {
 }
 
 func readMetadata(root *html.Node) metadata {
-	result := metadata{metaValues: map[string][]string{}}
+	result := metadata{metaValues: map[string][]string{}, tagLinkTexts: listTagLinkTexts(root)}
 	for node := range root.Descendants() {
 		switch node.DataAtom {
 		case atom.Meta:
@@ -49,10 +42,6 @@ func readMetadata(root *html.Node) metadata {
 			result.documentTitle = cmp.Or(result.documentTitle, plaintext.Clean(htmlnode.GetText(node)))
 		case atom.H1:
 			result.headings = append(result.headings, plaintext.Clean(htmlnode.GetText(node)))
-		case atom.A:
-			if htmlnode.GetAttribute(node, "rel") == "tag" {
-				result.tagLinkTexts = append(result.tagLinkTexts, htmlnode.GetText(node))
-			}
 		}
 	}
 	result.article = findArticle(result.linkedData)
@@ -91,27 +80,6 @@ func (m metadata) findImageURL(baseURL *url.URL) string {
 
 func (m metadata) findSection() string {
 	return plaintext.Clean(cmp.Or(m.getMetaValue("article:section"), m.article.getString("articleSection"), m.getMetaValue("articlesection")))
-}
-
-// listTags uses the most specific source that the page has; the keywords element is often site-wide.
-func (m metadata) listTags() []string {
-	sources := [][]string{
-		m.metaValues["article:tag"], m.tagLinkTexts, m.metaValues["news_keywords"], m.article.listStrings("keywords", "name"), m.metaValues["keywords"],
-	}
-	for _, values := range sources {
-		var tags []string
-		for _, tag := range plaintext.SplitKeywords(strings.Join(values, ",")) {
-			tag = strings.TrimPrefix(tag, "#")
-			isRepeated := slices.ContainsFunc(tags, func(other string) bool { return strings.EqualFold(tag, other) })
-			if tag != "" && !isRepeated && utf8.RuneCountInString(tag) <= maxTagLength && len(tags) < maxTagCount {
-				tags = append(tags, tag)
-			}
-		}
-		if len(tags) > 0 {
-			return tags
-		}
-	}
-	return nil
 }
 
 // isRestricted reports whether the page declares that its article is for subscribers.

@@ -63,13 +63,13 @@ func (c content) render(title, leadImageURL string) (summary, bodyHTML string) {
 		}
 		body, bodyText = description, descriptionText
 	}
-	if isExcerpt(bodyText) {
+	if body.IsExcerpt() || endsWithCut(bodyText) {
 		return summary, ""
 	}
 	return summary, body.RenderHTML()
 }
 
-func isExcerpt(text string) bool {
+func endsWithCut(text string) bool {
 	endsWithEllipsis := strings.HasSuffix(text, "…") || strings.HasSuffix(text, "...")
 	return findExcerptMarker(text) < len(text) || (endsWithEllipsis && utf8.RuneCountInString(text) < minFullTextLength)
 }
@@ -85,13 +85,17 @@ func findExcerptMarker(text string) int {
 	return len(text)
 }
 
-// buildSummary joins the leading lines of text that fit whole, or shortens the first one.
+// buildSummary joins the lines of text that fit whole and precede any subheading, or shortens the first one.
 func buildSummary(text string) string {
 	if offset := findExcerptMarker(text); offset < len(text) {
 		text = text[:offset] + "…"
 	}
 	summary := ""
 	for line := range strings.SplitSeq(text, "\n") {
+		isSubheading := plaintext.EndsWithPunctuation(summary) && !strings.HasSuffix(summary, ":") && !plaintext.EndsWithPunctuation(line)
+		if isSubheading {
+			break
+		}
 		joined := strings.TrimSpace(summary + " " + line)
 		if utf8.RuneCountInString(joined) > maxSummaryLength {
 			if !plaintext.EndsWithPunctuation(summary) {

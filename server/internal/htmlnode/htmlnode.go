@@ -50,6 +50,20 @@ func GetText(node *html.Node) string {
 	return text.String()
 }
 
+// IsInSentence reports whether node is an inline element with text directly before or after it.
+func IsInSentence(node *html.Node) bool {
+	switch node.DataAtom {
+	case atom.A, atom.Span, atom.Strong, atom.B, atom.Em, atom.I, atom.Time:
+		return isVisibleText(node.PrevSibling) || isVisibleText(node.NextSibling)
+	default:
+		return false
+	}
+}
+
+func isVisibleText(node *html.Node) bool {
+	return node != nil && node.Type == html.TextNode && strings.TrimSpace(node.Data) != ""
+}
+
 // GetNameWords returns the lower-case words of node's class and id, each enclosed in hyphens:
 // class="readAlso post_item" gives "-read-also--post-item-". A search for "-read-also-" then
 // matches every naming convention, and only whole words of one name.

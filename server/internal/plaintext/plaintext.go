@@ -120,6 +120,16 @@ func EndsWithPunctuation(text string) bool {
 	return strings.ContainsRune(".!?…:;。！？", last)
 }
 
+// IsSameText reports whether two texts have the same, non-empty comparison key.
+func IsSameText(first, second string) bool {
+	// Most calls compare a title with a paragraph, which their lengths alone tell apart.
+	if len(first) > 2*len(second) || len(second) > 2*len(first) {
+		return false
+	}
+	key := GetComparisonKey(first)
+	return key != "" && key == GetComparisonKey(second)
+}
+
 // GetComparisonKey returns the lower-case letters and digits of text, so that two spellings of
 // one sentence compare equal whatever their quotation marks, dashes and spacing.
 func GetComparisonKey(text string) string {

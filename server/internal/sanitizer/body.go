@@ -16,6 +16,7 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/atom"
@@ -29,13 +30,8 @@ const maxLeadingBlockCount = 3
 
 // Body is sanitized article content. The zero value is an empty body.
 type Body struct {
-	blocks []block
-}
-
-// ParseFragment sanitizes the HTML or plain text of a feed element and removes its boilerplate.
-// Relative URLs are resolved against baseURL.
-func ParseFragment(fragment string, baseURL *url.URL) Body {
-	return newBody(parseBlocks(fragment, baseURL))
+	blocks              []block
+	hasContinuationLink bool
 }
 
 // ConvertNodes sanitizes the children of each node and removes their boilerplate.
@@ -46,30 +42,45 @@ func ConvertNodes(nodes []*html.Node, baseURL *url.URL) Body {
 		converter.convertChildren(node)
 		converter.endParagraph()
 	}
-	return newBody(converter.blocks)
+	return converter.buildBody()
 }
 
-func newBody(blocks []block) Body {
-	return Body{blocks: trimTrailingHeadings(removeBoilerplate(blocks))}
+func (c *converter) buildBody() Body {
+	c.endParagraph()
+	return Body{blocks: trimTrailingHeadings(removeTeasers(removeBoilerplate(c.blocks), c.baseURL))}
 }
 
 // RemoveRepeats returns the body without the title and lead image, which the app shows above it.
 // A captioned copy of the lead image further down is kept, because the text refers to it there.
 func (body Body) RemoveRepeats(title, leadImageURL string) Body {
-	titleKey := plaintext.GetComparisonKey(title)
 	var kept []block
 	for _, current := range body.blocks {
 		isLeading := len(kept) < maxLeadingBlockCount
-		if current.element == atom.Figure {
-			if (isLeading || len(current.lines) == 0) && weburl.IsSameImage(current.imageURL, leadImageURL) {
+		switch {
+		case current.element == atom.Figure:
+			// A CMS describes the lead image with the title, whatever it names the file.
+			hasLeadImageAlt := isLeading && leadImageURL != "" && plaintext.IsSameText(current.imageAlt, title)
+			if hasLeadImageAlt || ((isLeading || len(current.lines) == 0) && weburl.IsSameImage(current.imageURL, leadImageURL)) {
 				continue
 			}
-		} else if isLeading && titleKey != "" && plaintext.GetComparisonKey(current.getText()) == titleKey {
+		case isLeading && plaintext.IsSameText(current.getText(), title):
+			kept = slices.DeleteFunc(kept, isSectionLabel)
 			continue
 		}
 		kept = append(kept, current)
 	}
-	return Body{blocks: trimTrailingHeadings(kept)}
+	body.blocks = trimTrailingHeadings(kept)
+	return body
+}
+
+// isSectionLabel reports whether a block above the title is short enough to be a section name or a date.
+func isSectionLabel(current block) bool {
+	return current.element != atom.Figure && !current.isEmbed && utf8.RuneCountInString(current.getText()) <= maxLabelLength
+}
+
+// IsExcerpt reports whether the source had a "read more" link to the article's own page.
+func (body Body) IsExcerpt() bool {
+	return body.hasContinuationLink
 }
 
 // GetText returns the text without captions, one line per block.

@@ -16,6 +16,8 @@ import (
 const (
 	// maxNoticeLength bounds what one phrase can remove, so that it never takes a long editorial passage.
 	maxNoticeLength = 400
+	// maxBoxLength bounds what one class name can remove.
+	maxBoxLength = 1200
 	// maxLabelLength is the longest line that can be the label of a list of links.
 	maxLabelLength = 60
 	// maxHeadlineLength is the longest line that can be the headline of another article.
@@ -24,21 +26,23 @@ const (
 	minTeaserLinkRatio = 0.7
 )
 
-// IsBoilerplate reports whether the class or id of node marks it as an advertisement, a related
-// links block, a subscription form, comments or sharing buttons.
-func IsBoilerplate(node *html.Node) bool {
-	return isBoilerplateName(htmlnode.GetNameWords(node))
+// HasBoilerplateName reports whether nameWords, from htmlnode.GetNameWords, mark an element as an
+// advertisement, related links, a subscription form, comments or sharing buttons.
+func HasBoilerplateName(nameWords string) bool {
+	return containsAny(nameWords, boilerplateNames)
 }
 
-func isBoilerplateName(nameWords string) bool {
-	return containsAny(nameWords, boilerplateNames)
+// isBoilerplateBox spares a link within a sentence, and a wrapper of the whole text such as class="post has-share-bar".
+func isBoilerplateBox(node *html.Node, nameWords string) bool {
+	return HasBoilerplateName(nameWords) && !htmlnode.IsInSentence(node) &&
+		utf8.RuneCountInString(plaintext.CollapseWhitespace(htmlnode.GetText(node))) <= maxBoxLength
 }
 
 func removeBoilerplate(blocks []block) []block {
 	var kept []block
 	for index := 0; index < len(blocks); index++ {
 		current := blocks[index]
-		if current.element == atom.Table {
+		if current.element == atom.Table || current.element == atom.Figure {
 			kept = append(kept, current)
 			continue
 		}
@@ -48,8 +52,7 @@ func removeBoilerplate(blocks []block) []block {
 		if endsWithLabel {
 			index += countTeasers(blocks[index+1:])
 		}
-		hasContent := len(current.lines) > 0 || (len(current.children) > 0 && current.element != atom.Li)
-		if hasContent || current.element == atom.Figure {
+		if len(current.lines) > 0 || (len(current.children) > 0 && current.element != atom.Li) {
 			kept = append(kept, current)
 		}
 	}
@@ -130,12 +133,13 @@ func isNotice(spans line, text string, offset int) bool {
 	case hasAnyPrefix(sentence, noticePrefixes):
 		return true
 	case hasAnyPrefix(sentence, appealVerbs):
-		return containsAny(" "+strings.Map(replaceNonLetter, sentence)+" ", appealObjects)
+		words := " " + strings.Map(replaceNonLetter, sentence) + " "
+		return containsAny(words, appealObjects) && !containsAny(words, editorialWords)
 	case hasAnyPrefix(sentence, footerPrefixes):
 		return containsAny(sentence, footerPhrases)
 	case hasAnyPrefix(sentence, relatedLabels):
 		_, tail := spans.splitAt(offset)
-		return hasLabelSeparator(sentence) || getLinkRatio(tail) >= minTeaserLinkRatio
+		return isLabelledTeaser(sentence, tail)
 	}
 	return false
 }
@@ -148,9 +152,14 @@ func isInsideQuotation(text string, offset int) bool {
 		strings.Count(before, "«") > strings.Count(before, "»") || strings.Count(before, "“") > strings.Count(before, "”")
 }
 
-func hasLabelSeparator(sentence string) bool {
-	label, _, hasColon := strings.Cut(sentence, ":")
-	return hasColon && slices.Contains(relatedLabels, strings.TrimSpace(label))
+// isLabelledTeaser reports whether a related label is followed by a colon and a headline, or is itself a link.
+func isLabelledTeaser(sentence string, spans line) bool {
+	label, headline, _ := strings.Cut(sentence, ":")
+	if !slices.Contains(relatedLabels, normalizeLabel(label)) && !hasAnyPrefix(label, relatedLabelPrefixes) {
+		return false
+	}
+	isHeadline := headline != "" && !strings.HasSuffix(headline, ".")
+	return isHeadline || getLinkRatio(spans) >= minTeaserLinkRatio
 }
 
 // isRelatedLabel reports whether text is nothing but the label of a "read also" block.

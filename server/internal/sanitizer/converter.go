@@ -23,6 +23,8 @@ const (
 	newlineEndsParagraph                    // Plain text, or HTML with inline markup only.
 )
 
+var screenReaderClasses = []string{"sr-only", "screen-reader-text", "visually-hidden", "visuallyhidden"}
+
 // converter flattens a DOM tree into blocks. Text accumulates in spans and lines until a
 // block-level element or an empty line ends the paragraph.
 type converter struct {
@@ -62,7 +64,7 @@ func (c *converter) convertNode(node *html.Node) {
 		c.addEmbed(embedURL)
 	} else if isCaption(node, nameWords) {
 		c.convertCaption(node)
-	} else if !isBoilerplateName(nameWords) {
+	} else if !isBoilerplateBox(node, nameWords) {
 		c.convertElement(node)
 	}
 }
@@ -208,6 +210,9 @@ func mergeSpans(spans line) line {
 // IsHidden reports whether the attributes of node hide it from readers.
 func IsHidden(node *html.Node) bool {
 	if htmlnode.HasAttribute(node, "hidden") {
+		return true
+	}
+	if containsAny(htmlnode.GetAttribute(node, "class"), screenReaderClasses) {
 		return true
 	}
 	inlineStyle := strings.ToLower(strings.ReplaceAll(htmlnode.GetAttribute(node, "style"), " ", ""))

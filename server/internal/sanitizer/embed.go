@@ -76,6 +76,9 @@ func findEmbedReference(node *html.Node) string {
 		if htmlnode.HasAttribute(node, "data-video-id") {
 			return htmlnode.GetAttribute(node, "cite")
 		}
+		if link := htmlnode.FindDescendant(node, atom.A); link != nil && htmlnode.HasAttribute(node, "data-instgrm-version") {
+			return cmp.Or(htmlnode.GetAttribute(node, "data-instgrm-permalink"), htmlnode.GetAttribute(link, "href"))
+		}
 		return htmlnode.GetAttribute(node, "data-instgrm-permalink")
 	case atom.Div:
 		if class := htmlnode.GetAttribute(node, "class"); class == "fb-post" || class == "fb-video" {

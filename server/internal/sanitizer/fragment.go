@@ -4,54 +4,45 @@ import (
 	"net/url"
 	"regexp"
 	"strings"
-	"unicode"
-	"unicode/utf8"
 
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/atom"
 
+	"hortai/server/internal/htmlnode"
 	"hortai/server/internal/plaintext"
-)
-
-const (
-	// minJoinedSentenceCount is how many missing spaces after a full stop show that tags were stripped.
-	minJoinedSentenceCount = 3
-	// A brand such as "ПриватБанк" is two capitalized words of middling length; a subheading joined
-	// to the next paragraph usually ends in a longer word or is followed by a shorter one.
-	maxBrandPrefixLength = 8
-	minBrandSuffixLength = 4
+	"hortai/server/internal/weburl"
 )
 
 var (
+	// tagPattern matches markup but not a word in angle brackets, such as "<Reuters>".
 	tagPattern      = regexp.MustCompile(`(?i)<(/[a-z][a-z0-9]*\s*>|(p|br|hr|li|div)\s*/?>|[a-z][a-z0-9]*\s[^<>]*=|!--)`)
-	blockTagPattern = regexp.MustCompile(`(?i)<(p|br|div)[\s/>]`)
-
-	joinedSentencePattern = regexp.MustCompile(`([\p{L}\d)"»”]{2}[.!?…]["»”]?|\p{Ll}:)(["«“]?\p{Lu}[\p{Ll} ]|\p{Lu}{2}|\d{1,2} \p{Ll})`)
-	joinedWordPattern     = regexp.MustCompile(`\p{Cyrillic}+\p{Ll}\p{Lu}\p{Cyrillic}*`)
+	blockTagPattern = regexp.MustCompile(`(?i)<(p|br|div|h[1-6]|li|table)[\s/>]`)
 )
 
-// parseBlocks reads a feed element, which may hold HTML, escaped HTML or plain text.
-func parseBlocks(fragment string, baseURL *url.URL) []block {
+// ParseFragment sanitizes a feed element, which may hold HTML, escaped HTML or plain text, and
+// removes its boilerplate. Relative URLs are resolved against articleURL.
+func ParseFragment(fragment string, articleURL *url.URL) Body {
+	converter := converter{baseURL: articleURL, newlineMode: newlineEndsParagraph}
 	if !containsTag(fragment) {
 		fragment = plaintext.DecodeEntities(fragment)
+		if !containsTag(fragment) {
+			converter.convertText(separateJoinedParagraphs(fragment))
+			return converter.buildBody()
+		}
 	}
-	converter := converter{baseURL: baseURL}
-	if containsTag(fragment) {
+	if blockTagPattern.MatchString(fragment) {
 		converter.newlineMode = newlineIsSpace
-		if !blockTagPattern.MatchString(fragment) {
-			converter.newlineMode = newlineEndsParagraph
-		}
-		// The only error is nesting deeper than the parser's limit, which leaves no nodes and so no body.
-		nodes, _ := html.ParseFragment(strings.NewReader(fragment), &html.Node{Type: html.ElementNode, Data: "div", DataAtom: atom.Div})
-		for _, node := range nodes {
-			converter.convertNode(node)
-		}
-	} else {
-		converter.newlineMode = newlineEndsParagraph
-		converter.convertText(separateJoinedParagraphs(fragment))
 	}
-	converter.endParagraph()
-	return converter.blocks
+	root := &html.Node{Type: html.ElementNode, Data: "div", DataAtom: atom.Div}
+	// The only error is nesting deeper than the parser's limit, which leaves no nodes and so no body.
+	nodes, _ := html.ParseFragment(strings.NewReader(fragment), root)
+	for _, node := range nodes {
+		root.AppendChild(node)
+	}
+	converter.convertChildren(root)
+	body := converter.buildBody()
+	body.hasContinuationLink = hasContinuationLink(root, articleURL)
+	return body
 }
 
 func containsTag(fragment string) bool {
@@ -59,43 +50,15 @@ func containsTag(fragment string) bool {
 	return offset >= 0 && tagPattern.MatchString(fragment[offset:])
 }
 
-// separateJoinedParagraphs restores the paragraphs of text whose tags an outlet stripped without
-// leaving a space, as in "…у Стамбулі.Під час переговорів…".
-func separateJoinedParagraphs(text string) string {
-	if countJoinedSentences(text) < minJoinedSentenceCount {
-		return text
-	}
-	text = joinedSentencePattern.ReplaceAllString(text, "$1\n\n$2")
-	return joinedWordPattern.ReplaceAllStringFunc(text, separateJoinedWords)
-}
-
-func countJoinedSentences(text string) int {
-	count := 0
-	for {
-		before, after, isFound := strings.Cut(text, ".")
-		if !isFound {
-			return count
-		}
-		previous, _ := utf8.DecodeLastRuneInString(before)
-		next, _ := utf8.DecodeRuneInString(after)
-		if unicode.IsLower(previous) && unicode.IsUpper(next) {
-			count++
-		}
-		text = after
-	}
-}
-
-func separateJoinedWords(word string) string {
-	letters := []rune(word)
-	for index := 1; index < len(letters); index++ {
-		if !unicode.IsLower(letters[index-1]) || !unicode.IsUpper(letters[index]) {
+// hasContinuationLink reports whether root has a "read more" link to the article's own page.
+func hasContinuationLink(root *html.Node, articleURL *url.URL) bool {
+	for node := range root.Descendants() {
+		if node.DataAtom != atom.A || !hasAnyPrefix(normalizeLabel(htmlnode.GetText(node))+" ", continuationLabels) {
 			continue
 		}
-		isUnit := index < 3 // "кВт", "єВідновлення"
-		isBrand := unicode.IsUpper(letters[0]) && index <= maxBrandPrefixLength && len(letters)-index >= minBrandSuffixLength
-		if !isUnit && !isBrand {
-			return string(letters[:index]) + "\n\n" + string(letters[index:])
+		if link := weburl.Canonicalize(articleURL, htmlnode.GetAttribute(node, "href")); link != nil && link.RequestURI() == articleURL.RequestURI() {
+			return true
 		}
 	}
-	return word
+	return false
 }

@@ -173,6 +173,11 @@ func (c *converter) mergeTextIntoCaptions() {
 	}
 }
 
+// IsCaption reports whether node is the caption or credit of an image.
+func IsCaption(node *html.Node) bool {
+	return isCaption(node, htmlnode.GetNameWords(node))
+}
+
 func isCaption(node *html.Node, nameWords string) bool {
 	return (node.DataAtom == atom.Figcaption || containsAny(nameWords, captionNames)) &&
 		node.DataAtom != atom.Img && htmlnode.FindDescendant(node, atom.Img) == nil &&

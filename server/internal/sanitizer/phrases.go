@@ -12,7 +12,7 @@ var (
 		"-subscribe-", "-newsletter", "-signup-", "-sign-up-", "-donate-", "-donation-", "-patreon-",
 		"-comments-", "-comment-list-", "-comment-form-", "-disqus-",
 		"-share-", "-sharing-", "-sharedaddy-", "-addthis-", "-addtoany-", "-feedflare-", "-social-links-", "-social-icons-", "-social-buttons-",
-		"-breadcrumb", "-sr-only-", "-screen-reader-", "-visually-hidden-",
+		"-breadcrumb", "-soc-",
 	}
 
 	// relatedLabels introduce links to other articles. Alone on a line, they are removed with the
@@ -40,7 +40,7 @@ var (
 	interfaceLabels = []string{
 		"реклама", "на правах реклами", "на правах рекламы", "відео дня", "видео дня", "поділитися", "поділитись", "поделиться",
 		"коментарі", "комментарии", "підписатися", "підписатись", "подписаться", "завантаження", "загрузка",
-		"advertisement", "advertisements", "advertising", "ad", "sponsored", "sponsored content", "story continues below",
+		"advertisement", "advertisements", "advertising", "advert", "ad", "sponsored", "sponsored content", "story continues below",
 		"story continues below advertisement", "article continues below", "article continues after advertisement",
 		"continue reading below", "scroll to continue with content", "share", "share this", "share this article", "share this story",
 		"tweet", "like this", "loading", "like loading", "comments", "leave a comment", "subscribe",
@@ -61,8 +61,10 @@ var (
 	appealVerbs = []string{
 		"підписуйт", "підписуйс", "підпишіть", "підпишись", "приєднуйт", "долучайт", "стежте", "слідкуйте", "підтримай", "підтримати",
 		"ставайте", "станьте", "читайте", "отримуйте", "більше новин", "ще більше новин", "додайте",
-		"подписывайт", "подпишит", "присоединяйт", "следите", "поддержите", "поддержать", "получайте", "больше новостей", "добавьте",
+		"термінові новини", "оперативні новини", "головні новини", "поділіться",
+		"подписывайт", "подпишит", "присоединяйт", "следите", "поддержите", "поддержать", "получайте", "больше новостей", "добавьте", "поделитесь",
 		"subscribe ", "sign up ", "follow ", "join ", "support ", "become a ", "please consider ", "please support ", "donate ", "get our ", "get the ",
+		"your support ",
 	}
 	appealObjects = []string{
 		" telegram", " телеграм", " viber", " вайбер", " whatsapp", " facebook", " фейсбук", " instagram", " інстаграм", " инстаграм",
@@ -70,6 +72,15 @@ var (
 		" нас ", " наш ", " нашу ", " наші ", " наши ", " нашого ", " нашому ", " нашему ", " нашої ", " нами ",
 		" розсилк", " рассылк", " соцмереж", " соцсет", " журналістику ", " журналистику ", " редакцію ", " редакцию ",
 		" us on ", " support us ", " our channel", " newsletter", " inbox ", " journalism ", " member ", " subscriber ", " patron ",
+	}
+
+	// editorialWords tell advice to follow an authority's channel, or a report on funding, from an appeal.
+	editorialWords = []string{" офіційн", " официальн", " official ", " support for ", " support from ", " support of ", " said "}
+
+	// continuationLabels start the link with which a CMS ends an excerpt.
+	continuationLabels = []string{
+		"читати ", "читайте далі ", "читайте повністю ", "далі ", "детальніше ", "докладніше ", "продовжити читання ",
+		"читать ", "далее ", "подробнее ", "read more ", "read the ", "read full ", "continue reading ", "more ",
 	}
 
 	// A WordPress feed footer starts with one of footerPrefixes and contains one of footerPhrases.

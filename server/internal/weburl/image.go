@@ -14,14 +14,14 @@ const minDistinctiveNameLength = 6
 var (
 	imageExtensions = []string{".jpg", ".jpeg", ".png", ".webp", ".gif", ".avif"}
 
-	placeholderNamePattern = regexp.MustCompile(`^((og|fb|site|share|social|news|img|image)[-_]?)?` +
+	placeholderNamePattern = regexp.MustCompile(`^((og|fb|site|share|social|news|img|image|icon)[-_]?)?` +
 		`(default|placeholder|no[-_]?(image|img|photo|foto|pic)|blank|spacer|pixel|transparent|empty|stub|dummy|` +
-		`lazy([-_]?load)?|loader|loading|spinner|logo|1x1|1px)` +
-		`([-_]?(image|img|photo|og|fb|share|social|news|thumb|big|small|ua|uk|ru|en|\d{1,4}(x\d+)?))*$`)
-	trackerURLParts = []string{
+		`lazy([-_]?load)?|loader|loading|spinner|logo|icon|1x1|1px|og|fb|share|social)` +
+		`([-_]?(image|img|photo|post|og|fb|share|social|news|thumb|big|small|ua|uk|ru|en|\d{1,4}(x\d+)?))*$`)
+	nonContentURLParts = []string{
 		"feeds.feedburner.com/~", "feedproxy.google.com/~", "pixel.wp.com/", "stats.wordpress.com/", "doubleclick.net/",
 		"google-analytics.com/", "facebook.com/tr?", "hit.gemius.pl/", "c.bigmir.net/", "scorecardresearch.com/",
-		"gravatar.com/avatar", "/emoji.php/", "/images/core/emoji/",
+		"gravatar.com/avatar", "/emoji.php/", "/images/core/emoji/", "/icons/", "/avatars/",
 	}
 
 	// renditionPattern matches what a CMS adds to a file name when it resizes the image.
@@ -42,13 +42,13 @@ func IsContentImage(imageURL string) bool {
 	}
 	fileName := path.Base(getLowerCasePath(imageURL))
 	extension := path.Ext(fileName)
-	isTracker := slices.ContainsFunc(trackerURLParts, func(part string) bool { return strings.Contains(imageURL, part) })
-	return !isTracker && extension != ".svg" && !placeholderNamePattern.MatchString(strings.TrimSuffix(fileName, extension))
+	isNonContent := slices.ContainsFunc(nonContentURLParts, func(part string) bool { return strings.Contains(imageURL, part) })
+	return !isNonContent && extension != ".svg" && !placeholderNamePattern.MatchString(strings.TrimSuffix(fileName, extension))
 }
 
 // IsSameImage reports whether two URLs are renditions of one image.
 func IsSameImage(firstURL, secondURL string) bool {
-	return firstURL != "" && secondURL != "" && getImageKey(firstURL) == getImageKey(secondURL)
+	return firstURL != "" && secondURL != "" && (firstURL == secondURL || getImageKey(firstURL) == getImageKey(secondURL))
 }
 
 func getImageKey(imageURL string) string {
