@@ -79,7 +79,7 @@ function HeadlinesLayout(props: AndroidLayoutProps, environment: WidgetEnvironme
   function renderHeadline(headline: WidgetHeadline): ReactElement {
     const { title, publisherName } = headline;
     const thumbnailUri = isLarge ? headline.thumbnailUri : undefined;
-    const verticalPadding = isLarge ? 9 : 6;
+    const verticalPadding = isLarge ? 9 : 7;
     return (
       <Box
         contentAlignment="centerEnd"
