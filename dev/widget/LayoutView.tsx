@@ -2,7 +2,15 @@ import type { CSSProperties, ReactElement } from 'react';
 
 import logo from '../../assets/widget-logo.json';
 import { getGlanceStyle } from './glanceStyles';
-import { findModifier, getChildren, type LayoutNode, type WidgetPlatform } from './layoutRuntime';
+import {
+  findModifier,
+  getChildren,
+  getImageUri,
+  getLineLimit,
+  getLinkUrl,
+  type LayoutNode,
+  type WidgetPlatform,
+} from './layoutRuntime';
 import { getSwiftUiStyle } from './swiftUiStyles';
 
 interface LayoutViewProps {
@@ -28,27 +36,26 @@ function getLineLimitStyle(lineCount: number | undefined): CSSProperties {
 
 /** Draws the output of a real layout with HTML elements. */
 export function LayoutView({ node, platform, fontScale }: LayoutViewProps): ReactElement {
-  const { props } = node;
   const style = STYLE_MAPPERS[platform](node, fontScale);
 
   if (node.type === 'TextView') {
-    const lineCount = (props.maxLines ?? findModifier(node, 'lineLimit')?.limit) as number;
-    return <div style={{ ...style, ...getLineLimitStyle(lineCount) }}>{props.text as string}</div>;
+    const textStyle = { ...style, ...getLineLimitStyle(getLineLimit(node)) };
+    return <div style={textStyle}>{node.props.text}</div>;
   }
 
   if (node.type === 'ImageView') {
-    const uri = (props.uiImage as string | undefined) ?? (props.source as { uri: string }).uri;
+    const uri = getImageUri(node) ?? '';
     return <img src={ANDROID_DRAWABLES[uri] ?? uri} alt="" style={style} />;
   }
 
   const children = getChildren(node).map((child, index) => (
     <LayoutView key={index} node={child} platform={platform} fontScale={fontScale} />
   ));
-  const url = (props.destination ?? findModifier(node, 'openURL')?.url) as string | undefined;
+  const url = getLinkUrl(node);
   if (url === undefined) return <div style={style}>{children}</div>;
 
   // In a browser, the app receives `app://<path>` as `/<path>`.
-  const label = findModifier(node, 'accessibilityLabel')?.label as string | undefined;
+  const label = findModifier(node, 'accessibilityLabel')?.label;
   return (
     <a href={url.replace('app://', '/')} aria-label={label} style={style}>
       {children}

@@ -3,10 +3,7 @@ import type { CSSProperties } from 'react';
 import type { LayoutModifier, LayoutNode } from './layoutRuntime';
 
 function getModifierStyle(modifier: LayoutModifier): CSSProperties {
-  const { start, top, end, bottom, width, height, color, radius } = modifier as Record<
-    string,
-    never
-  >;
+  const { start, top, end, bottom, width, height, color, radius } = modifier;
   switch (modifier.$type) {
     case 'padding':
       return { padding: `${top}px ${end}px ${bottom}px ${start}px` };
@@ -27,7 +24,7 @@ function getModifierStyle(modifier: LayoutModifier): CSSProperties {
 }
 
 function getViewStyle({ type, props }: LayoutNode, fontScale: number): CSSProperties {
-  const { color, fontSize, fontWeight, textAlign } = props as Record<string, never>;
+  const { color, fontSize, fontWeight, textAlign } = props;
   switch (type) {
     case 'ColumnView':
       return { display: 'flex', flexDirection: 'column' };

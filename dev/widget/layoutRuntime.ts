@@ -16,15 +16,54 @@ export interface WidgetBundle {
   widgets: Record<string, RegisteredWidget>;
 }
 
-export interface LayoutModifier {
+type LengthParameter =
+  | 'width'
+  | 'height'
+  | 'maxWidth'
+  | 'maxHeight'
+  | 'start'
+  | 'top'
+  | 'end'
+  | 'bottom'
+  | 'horizontal'
+  | 'radius'
+  | 'cornerRadius';
+
+/** The parameters of every modifier that the layouts use; `$type` decides which are present. */
+export interface LayoutModifier extends Partial<Record<LengthParameter, number>> {
   $type: string;
-  [parameter: string]: unknown;
+  alignment?: string;
+  color?: string;
+  label?: string;
+  limit?: number;
+  renderingMode?: string;
+  style?: { color: string };
+  textStyle?: string;
+  url?: string;
+  weight?: string;
+}
+
+/** The props of every view that the layouts use. */
+interface LayoutNodeProps {
+  children?: unknown;
+  modifiers?: LayoutModifier[];
+  color?: string;
+  contentAlignment?: string;
+  destination?: string;
+  fontSize?: number;
+  fontWeight?: string;
+  maxLines?: number;
+  source?: { uri: string };
+  spacing?: number;
+  text?: string;
+  textAlign?: 'start' | 'end';
+  uiImage?: string;
 }
 
 /** A view in a layout's output, as the native renderer receives it. */
 export interface LayoutNode {
   type: string;
-  props: { modifiers?: LayoutModifier[]; children?: unknown; [name: string]: unknown };
+  props: LayoutNodeProps;
 }
 
 /** Evaluates `script` in a global scope of its own: the runtime defines `Text` and `Image`. */
@@ -51,6 +90,18 @@ export function getChildren(node: LayoutNode): LayoutNode[] {
 
 export function findModifier(node: LayoutNode, type: string): LayoutModifier | undefined {
   return node.props.modifiers?.find((modifier) => modifier.$type === type);
+}
+
+export function getLinkUrl(node: LayoutNode): string | undefined {
+  return node.props.destination ?? findModifier(node, 'openURL')?.url;
+}
+
+export function getImageUri(node: LayoutNode): string | undefined {
+  return node.props.uiImage ?? node.props.source?.uri;
+}
+
+export function getLineLimit(node: LayoutNode): number | undefined {
+  return node.props.maxLines ?? findModifier(node, 'lineLimit')?.limit;
 }
 
 /** Returns the environment that WidgetKit supplies on iOS 17 and later. */

@@ -5,12 +5,8 @@ import { findModifier, getChildren, type LayoutModifier, type LayoutNode } from 
 const TEXT_STYLE_SIZES: Record<string, number> = { callout: 16, footnote: 13, caption2: 11 };
 const FONT_WEIGHTS: Record<string, number> = { semibold: 600, bold: 700 };
 
-function getColor(modifier: LayoutModifier): string {
-  return (modifier.style as { color: string }).color;
-}
-
 function getFrameStyle(frame: LayoutModifier): CSSProperties {
-  const { width, height, maxWidth, maxHeight, alignment } = frame as Record<string, never>;
+  const { width, height, maxWidth, maxHeight, alignment } = frame;
   if (width || height) return { width, height, flexShrink: 0 };
   return {
     flex: '1 1 0',
@@ -21,35 +17,34 @@ function getFrameStyle(frame: LayoutModifier): CSSProperties {
 }
 
 function getModifierStyle(modifier: LayoutModifier, fontScale: number): CSSProperties {
-  const parameters = modifier as Record<string, never>;
   switch (modifier.$type) {
     case 'font':
       return {
-        fontSize: (TEXT_STYLE_SIZES[modifier.textStyle as string] ?? 17) * fontScale,
-        fontWeight: FONT_WEIGHTS[modifier.weight as string],
+        fontSize: (TEXT_STYLE_SIZES[modifier.textStyle ?? ''] ?? 17) * fontScale,
+        fontWeight: FONT_WEIGHTS[modifier.weight ?? ''],
       };
     case 'foregroundStyle':
-      return { color: getColor(modifier) };
+      return { color: modifier.style?.color };
     case 'background':
     case 'containerBackground':
-      return { backgroundColor: getColor(modifier) };
+      return { backgroundColor: modifier.style?.color };
     case 'frame':
       return getFrameStyle(modifier);
     case 'padding':
       return {
-        paddingInline: parameters.horizontal,
-        paddingTop: parameters.top,
-        paddingBottom: parameters.bottom,
+        paddingInline: modifier.horizontal,
+        paddingTop: modifier.top,
+        paddingBottom: modifier.bottom,
       };
     case 'clipShape':
-      return { borderRadius: parameters.cornerRadius };
+      return { borderRadius: modifier.cornerRadius };
     default:
       return {};
   }
 }
 
 function getViewStyle(node: LayoutNode): CSSProperties {
-  const gap = node.props.spacing as number;
+  const gap = node.props.spacing;
   switch (node.type) {
     case 'VStackView':
       return { display: 'flex', flexDirection: 'column', gap };

@@ -1,8 +1,7 @@
 import { Directory, File } from 'expo-file-system';
 import { widgetsDirectory } from 'expo-widgets';
 
-import { updateWidgets } from '@/widget/widgets';
-import type { WidgetHeadline } from '@/widget/WidgetSnapshot';
+import type { WidgetHeadline, WidgetSnapshot } from '@/widget/WidgetSnapshot';
 
 import type { WidgetBridge } from './WidgetBridge';
 
@@ -32,7 +31,9 @@ function deleteUnusedThumbnails(directory: Directory, headlines: WidgetHeadline[
   }
 }
 
-export function createExpoWidgetBridge(): WidgetBridge {
+export function createExpoWidgetBridge(
+  updateWidgets: (snapshot: WidgetSnapshot) => void,
+): WidgetBridge {
   return {
     async writeSnapshot(snapshot) {
       // On iOS this is in the App Group container: the extension cannot read the app's own files.

@@ -2,13 +2,12 @@ import { THEMES } from '@/theme/themes';
 import { getWidgetColors } from '@/widget/layoutProps';
 import type { WidgetSnapshot } from '@/widget/WidgetSnapshot';
 
-import { findModifier } from '../../dev/widget/layoutRuntime';
+import { getLineLimit, getLinkUrl } from '../../dev/widget/layoutRuntime';
 import { buildWidgetHeadline, buildWidgetSnapshot } from '../fakes/buildWidgetSnapshot';
 import {
   getBackgroundColor,
   getEmbeddedWidget,
   getLink,
-  getLinkUrl,
   getText,
   getTextColor,
   listDividerColors,
@@ -83,9 +82,7 @@ describe.each(VARIANTS)('the $size widget on $platform', (variant) => {
 
     const widget = renderWidget(variant, { snapshot: buildWidgetSnapshot({ headlines }) });
 
-    const titleNode = getText(widget, title);
-    const lineCount = titleNode.props.maxLines ?? findModifier(titleNode, 'lineLimit')?.limit;
-    expect(lineCount).toBe(isLarge ? 2 : 1);
+    expect(getLineLimit(getText(widget, title))).toBe(isLarge ? 2 : 1);
   });
 
   it.each(Object.values(THEMES))('uses the $id theme, whatever the system appearance', (theme) => {

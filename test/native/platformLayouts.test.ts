@@ -1,8 +1,7 @@
-import { findModifier } from '../../dev/widget/layoutRuntime';
+import { findModifier, getLinkUrl } from '../../dev/widget/layoutRuntime';
 import { buildWidgetSnapshot, WIDGET_UPDATE_TIME } from '../fakes/buildWidgetSnapshot';
 import {
   getLink,
-  getLinkUrl,
   getTextColor,
   listDividerColors,
   listNodes,

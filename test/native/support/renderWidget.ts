@@ -7,6 +7,8 @@ import {
   createLayoutRenderer,
   findModifier,
   getChildren,
+  getImageUri,
+  getLinkUrl,
   type LayoutNode,
   type RegisteredWidget,
   type WidgetBundle,
@@ -78,19 +80,11 @@ export function listNodes(root: LayoutNode): LayoutNode[] {
 }
 
 export function listTexts(root: LayoutNode): string[] {
-  return listNodes(root).flatMap((node) =>
-    node.type === 'TextView' ? [node.props.text as string] : [],
-  );
+  return listNodes(root).flatMap((node) => node.props.text ?? []);
 }
 
 export function listImageUris(root: LayoutNode): string[] {
-  return listNodes(root)
-    .filter((node) => node.type === 'ImageView')
-    .map(({ props }) => (props.uiImage as string) ?? (props.source as { uri: string }).uri);
-}
-
-export function getLinkUrl(node: LayoutNode): string | undefined {
-  return (node.props.destination ?? findModifier(node, 'openURL')?.url) as string | undefined;
+  return listNodes(root).flatMap((node) => getImageUri(node) ?? []);
 }
 
 export function getLink(root: LayoutNode, url: string): LayoutNode {
@@ -106,7 +100,7 @@ export function getText(root: LayoutNode, text: string): LayoutNode {
 }
 
 function getStyleColor(node: LayoutNode, modifierType: string): string | undefined {
-  return (findModifier(node, modifierType)?.style as { color: string } | undefined)?.color;
+  return findModifier(node, modifierType)?.style?.color;
 }
 
 export function getTextColor(root: LayoutNode, text: string): unknown {

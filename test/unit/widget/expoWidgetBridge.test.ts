@@ -7,11 +7,6 @@ const mockFileUris = new Set<string>();
 const mockUpdateWidgets = jest.fn<void, [WidgetSnapshot]>();
 
 jest.mock('expo-widgets', () => ({ widgetsDirectory: 'file:///shared' }));
-jest.mock(
-  '../../../src/widget/widgets',
-  () => ({ updateWidgets: (snapshot) => mockUpdateWidgets(snapshot) }),
-  { virtual: true },
-);
 jest.mock('expo-file-system', () => {
   class File {
     uri: string;
@@ -43,7 +38,7 @@ jest.mock('expo-file-system', () => {
 });
 
 async function writeHeadlines(headlines: WidgetHeadline[]): Promise<WidgetHeadline[]> {
-  await createExpoWidgetBridge().writeSnapshot(buildWidgetSnapshot({ headlines }));
+  await createExpoWidgetBridge(mockUpdateWidgets).writeSnapshot(buildWidgetSnapshot({ headlines }));
   return mockUpdateWidgets.mock.lastCall![0].headlines;
 }
 
