@@ -12,7 +12,7 @@ import (
 	"hortai/server/internal/taxonomy"
 )
 
-const foldCount = 5
+const foldCount = 10
 
 func main() {
 	if err := newCommand().Execute(); err != nil {

@@ -11,9 +11,9 @@ const keywordsDirectory = "keywords"
 
 const (
 	strongKeywordWeight = 2.0
-	weakKeywordWeight   = 0.8
+	weakKeywordWeight   = 0.7
 	// leadFactor discounts evidence that occurs only after the title.
-	leadFactor = 0.6
+	leadFactor = 0.8
 	// minRubricScore is the evidence below which the fallback rubric is safer than the best guess.
 	minRubricScore = 0.4
 	// stemLength is the number of letters that a word is cut to, which removes most endings.

@@ -12,6 +12,8 @@ const (
 	inflectionMarker = '~'
 	// wildcardMarker after a stem accepts any letters.
 	wildcardMarker = '*'
+	// literalMarker after a word disables letter merging, for a word such as «Крим» that folds like «крім».
+	literalMarker = '!'
 	// minWildcardStemLength rejects stems that would match a large share of all words.
 	minWildcardStemLength = 3
 )
@@ -32,6 +34,7 @@ func buildEndingSet(endings string) map[string]bool {
 
 // wordPattern matches one word.
 type wordPattern struct {
+	source        string
 	stem          string
 	marker        rune
 	minLetterCase letterCase
@@ -57,17 +60,17 @@ func parsePattern(source string) (pattern, error) {
 
 func parseWordPattern(source string) (wordPattern, error) {
 	stem, marker := source, rune(0)
-	if last := rune(source[len(source)-1]); last == inflectionMarker || last == wildcardMarker {
+	if last := rune(source[len(source)-1]); last == inflectionMarker || last == wildcardMarker || last == literalMarker {
 		stem, marker = source[:len(source)-1], last
 	}
 	tokens := tokenize(stem, math.MaxInt)
 	if len(tokens) != 1 || tokens[0].source != trimPossessive(stem) || tokens[0].folded == "" {
-		return wordPattern{}, fmt.Errorf("word %q must be letters and digits, optionally followed by ~ or *", source)
+		return wordPattern{}, fmt.Errorf("word %q must be letters and digits, optionally followed by ~, * or !", source)
 	}
 	if marker == wildcardMarker && utf8.RuneCountInString(stem) < minWildcardStemLength {
 		return wordPattern{}, fmt.Errorf("stem %q needs at least %d characters before *", stem, minWildcardStemLength)
 	}
-	return wordPattern{stem: tokens[0].folded, marker: marker, minLetterCase: tokens[0].letterCase}, nil
+	return wordPattern{source: tokens[0].source, stem: tokens[0].folded, marker: marker, minLetterCase: tokens[0].letterCase}, nil
 }
 
 func (p wordPattern) matchesToken(word token) bool {
@@ -80,6 +83,8 @@ func (p wordPattern) matchesToken(word token) bool {
 		return true
 	case inflectionMarker:
 		return inflectionalEndings[ending]
+	case literalMarker:
+		return strings.EqualFold(word.source, p.source)
 	default:
 		return ending == ""
 	}
