@@ -108,6 +108,29 @@ paths:
         '400': { $ref: '#/components/responses/Problem' }
         '404': { $ref: '#/components/responses/Problem' }
         '503': { $ref: '#/components/responses/Problem' }
+  /healthz:
+    get:
+      operationId: getHealth
+      tags: [operations]
+      summary: Report whether the database responds
+      responses:
+        '200':
+          description: The database responds.
+          content:
+            text/plain:
+              schema: { type: string }
+        '503': { $ref: '#/components/responses/Problem' }
+  /metrics:
+    get:
+      operationId: getMetrics
+      tags: [operations]
+      summary: Get request, feed freshness and mail queue metrics
+      responses:
+        '200':
+          description: Metrics in the Prometheus text format.
+          content:
+            text/plain:
+              schema: { type: string }
 components:
   responses:
     NotModified:

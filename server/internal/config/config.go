@@ -27,7 +27,18 @@ type Config struct {
 	CatalogDirectory       string     `env:"CATALOG_DIRECTORY"`
 	ResponseCacheMegabytes uint16     `env:"RESPONSE_CACHE_MB" envDefault:"16"`
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	MediaDirectory         string     `env:"MEDIA_DIRECTORY" envDefault:"data/media"`
+	S3                     S3
 	Mail                   Mail
+}
+
+// S3 locates the bucket that holds images. Without Endpoint, they are kept in MediaDirectory.
+type S3 struct {
+	Endpoint  string `env:"S3_ENDPOINT"`
+	Region    string `env:"S3_REGION"`
+	Bucket    string `env:"S3_BUCKET"`
+	AccessKey string `env:"S3_ACCESS_KEY"`
+	SecretKey string `env:"S3_SECRET_KEY"`
 }
 
 // Mail holds the settings for mailing feedback. Without Host, feedback is stored and not mailed.
@@ -103,6 +114,9 @@ func (c Config) validate() error {
 		if addressError != nil && prefixError != nil {
 			return fmt.Errorf("TRUSTED_PROXIES must list IP addresses or CIDR ranges, not %q", proxy)
 		}
+	}
+	if (c.S3.Endpoint == "") != (c.S3.Bucket == "") {
+		return errors.New("S3_ENDPOINT and S3_BUCKET must be set together")
 	}
 	return c.Mail.validate()
 }
