@@ -12,10 +12,10 @@ import (
 	"hortai/server/internal/collector"
 )
 
-// localSchedule collects within seconds, since an in-process outlet costs nothing to poll.
+// localSchedule collects within seconds. A shorter ScanInterval keeps the in-process Redis busy while idle.
 var localSchedule = collector.Schedule{
 	PollInterval: 15 * time.Second,
-	ScanInterval: 250 * time.Millisecond,
+	ScanInterval: 500 * time.Millisecond,
 	Lease:        collector.DefaultSchedule.Lease,
 }
 

@@ -7,6 +7,7 @@ import (
 	"strings"
 	"time"
 	"unicode"
+	"unicode/utf8"
 
 	"github.com/mmcdole/gofeed"
 
@@ -18,7 +19,7 @@ import (
 
 const (
 	feedPath      = "/feed.xml"
-	maxNameLength = 40
+	maxNameLength = 32
 )
 
 func buildHost(publisherID string) string {
@@ -31,7 +32,7 @@ func buildPublisher(fileName string, document []byte, realCatalog *catalog.Catal
 	publisherID := "capture-" + store.DeriveID(fileName)
 	publisher := catalog.Publisher{
 		ID:      publisherID,
-		Name:    cmp.Or(readFeedTitle(document), fileName),
+		Name:    cmp.Or(readFeedName(document), fileName),
 		SiteURL: "https://" + buildHost(publisherID) + "/",
 		FeedURL: "https://" + buildHost(publisherID) + feedPath,
 		// Article pages are not captured.
@@ -52,12 +53,17 @@ func buildPublisher(fileName string, document []byte, realCatalog *catalog.Catal
 	return publisher
 }
 
-func readFeedTitle(document []byte) string {
+// readFeedName returns the feed's title, or its site's host when the title is too long for a name.
+func readFeedName(document []byte) string {
 	feed, err := gofeed.NewParser().Parse(bytes.NewReader(document))
 	if err != nil {
 		return ""
 	}
-	return plaintext.Truncate(plaintext.Clean(feed.Title), maxNameLength)
+	title := plaintext.Clean(feed.Title)
+	if utf8.RuneCountInString(title) > maxNameLength {
+		return parseSiteName(feed.Link)
+	}
+	return title
 }
 
 func parseSiteName(rawURL string) string {

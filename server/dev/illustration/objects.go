@@ -95,8 +95,8 @@ func drawHeart(c canvas) {
 	c.CubicTo(820, 30, 1050, 340, 640, 600)
 	c.fillPath(c.accent)
 	c.strokeLine(c.paper, 18, 0, 370, 530, 370, 570, 290, 630, 460, 685, 320, 715, 370, Width, 370)
-	c.strokeLine(c.middle, 26, 900, 500, 900, 580)
-	c.strokeLine(c.middle, 26, 860, 540, 940, 540)
+	c.strokeLine(c.paper, 26, 900, 500, 900, 580)
+	c.strokeLine(c.paper, 26, 860, 540, 940, 540)
 }
 
 func drawShield(c canvas) {
