@@ -35,8 +35,9 @@ type categoryMap struct {
 type outletEvidence struct {
 	// rubricID is empty when no category or section is mapped.
 	rubricID string
-	// names are the categories and mapped sections, which may also spell dictionary tags.
-	names []string
+	// categories and sections may also spell dictionary tags.
+	categories []string
+	sections   []string
 }
 
 func loadCategoryMap(files fs.FS, rubrics []Rubric) (*categoryMap, error) {
@@ -69,13 +70,13 @@ func (m *categoryMap) findEvidence(categories []string, link string) outletEvide
 		}
 		levels := splitLevels(category)
 		evidence.rubricID = cmp.Or(evidence.rubricID, m.categories.findRubricID(levels))
-		evidence.names = append(evidence.names, levels...)
+		evidence.categories = append(evidence.categories, levels...)
 	}
 	evidence.rubricID = cmp.Or(evidence.rubricID, m.sections.findRubricID(sections))
 	for _, section := range sections {
 		// Unmapped sections are not topics: /uk/ is a language, not the United Kingdom.
 		if m.sections[foldPhrase(section)] != "" {
-			evidence.names = append(evidence.names, section)
+			evidence.sections = append(evidence.sections, section)
 		}
 	}
 	return evidence

@@ -5,6 +5,7 @@ import (
 	"io/fs"
 	"slices"
 	"strings"
+	"unicode/utf8"
 )
 
 const keywordsDirectory = "keywords"
@@ -138,15 +139,13 @@ func (c *classifier) scoreKeywords(text articleText) []float64 {
 	return scores
 }
 
-// extractStems skips Latin words: the weights come from Ukrainian text, where "the" occurs only in
-// the titles of films and songs, and would file every English article under culture.
 func extractStems(text articleText) []stemFeature {
 	features := make([]stemFeature, 0, len(text.title)+len(text.lead))
 	isSeen := make(map[string]bool, cap(features))
 	addWords := func(tokens []token, factor float64) {
 		for _, word := range tokens {
 			stem := cutStem(word.folded)
-			if !isSeen[stem] && strings.ContainsFunc(stem, isCyrillic) && len([]rune(stem)) >= minStemLength {
+			if !isSeen[stem] && isWeightedStem(stem) {
 				isSeen[stem] = true
 				features = append(features, stemFeature{stem: stem, word: word, factor: factor})
 			}
@@ -155,6 +154,12 @@ func extractStems(text articleText) []stemFeature {
 	addWords(text.title, 1)
 	addWords(text.lead, leadFactor)
 	return features
+}
+
+// isWeightedStem rejects Latin words: the weights come from Ukrainian text, where "the" occurs only in
+// the titles of films and songs, and would file every English article under culture.
+func isWeightedStem(stem string) bool {
+	return strings.ContainsFunc(stem, isCyrillic) && utf8.RuneCountInString(stem) >= minStemLength
 }
 
 func cutStem(foldedWord string) string {

@@ -1,6 +1,7 @@
 package taxonomy
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"io/fs"
@@ -133,6 +134,15 @@ func (d *dictionary) findKeys(texts []string) []string {
 		if key, isKnown := d.findKey(text); isKnown {
 			keys = append(keys, key)
 		}
+	}
+	return keys
+}
+
+// findSectionKeys prefers a tag's parent: a section named after a city, such as /lutsk/, covers its whole oblast.
+func (d *dictionary) findSectionKeys(sections []string) []string {
+	keys := d.findKeys(sections)
+	for index, key := range keys {
+		keys[index] = cmp.Or(d.parentKeyByKey[key], key)
 	}
 	return keys
 }

@@ -21,6 +21,9 @@ func decodeFile(files fs.FS, path string, target any) error {
 	if err := decoder.Decode(target); err != nil && !errors.Is(err, io.EOF) {
 		return fmt.Errorf("%s: %w", path, err)
 	}
+	if err := decoder.Decode(&yaml.Node{}); !errors.Is(err, io.EOF) {
+		return fmt.Errorf("%s: file has more than one YAML document", path)
+	}
 	return nil
 }
 

@@ -11,7 +11,7 @@ const fallbackRubricID = "society"
 
 // maxWordCount limits the title and the lead that follows it. News states its subject first, and later
 // paragraphs add background that would produce unrelated tags.
-const maxWordCount = 80
+const maxWordCount = 50
 
 // Taxonomy is immutable after Load and safe for concurrent use.
 type Taxonomy struct {
@@ -96,7 +96,8 @@ func (t *Taxonomy) Classify(input Input) Result {
 		[]string{rubricID},
 		t.dictionary.matchKeys(text.title),
 		t.dictionary.findKeys(ownTags),
-		t.dictionary.findKeys(outlet.names),
+		t.dictionary.findKeys(outlet.categories),
+		t.dictionary.findSectionKeys(outlet.sections),
 		t.dictionary.matchKeys(text.lead),
 	)
 	tags = slices.Concat(tags, t.dictionary.findParentKeys(tags), ownTags)

@@ -60,7 +60,7 @@ func tokenize(text string, wordLimit int) []token {
 			source:             word,
 			folded:             foldWord(word),
 			letterCase:         detectLetterCase(word),
-			isAfterPunctuation: len(tokens) == 0 || strings.ContainsAny(text[:start], ",;:!?—\n") || text[:start] == ". ",
+			isAfterPunctuation: len(tokens) == 0 || isClauseBoundary(text[:start]),
 		})
 		text = text[end:]
 	}
@@ -122,7 +122,9 @@ func replaceLatinHomoglyph(letter rune) rune {
 	return letter
 }
 
+// trimPossessive removes an English possessive and a closing single quotation mark.
 func trimPossessive(word string) string {
+	word = strings.TrimRight(word, "'’")
 	return strings.TrimSuffix(strings.TrimSuffix(word, "'s"), "’s")
 }
 
@@ -136,6 +138,11 @@ func detectLetterCase(word string) letterCase {
 	default:
 		return upperCase
 	}
+}
+
+// isClauseBoundary reports whether the text between two words ends a clause. The period inside "U.S" does not.
+func isClauseBoundary(separator string) bool {
+	return strings.ContainsAny(separator, ",;:!?—") || strings.Contains(separator, ". ")
 }
 
 func isCyrillic(character rune) bool {

@@ -33,6 +33,9 @@ func (c *classifier) loadWeights(files fs.FS) error {
 
 func (c *classifier) addStemWeights(word string, fields []string) error {
 	stem := cutStem(foldWord(word))
+	if !isWeightedStem(stem) {
+		return fmt.Errorf("stem %q must be a Cyrillic word of at least %d letters", word, minStemLength)
+	}
 	if _, isDefined := c.weightsByStem[stem]; isDefined {
 		return fmt.Errorf("stem %q has the same first %d letters as an earlier line", word, stemLength)
 	}

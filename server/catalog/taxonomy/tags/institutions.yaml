@@ -64,9 +64,11 @@
 - key: defense-ministry
   labels: {uk: Міноборони, en: Defense Ministry, ru: Минобороны}
   aliases: [міністерство оборони]
-  match: [Міноборони, Міністерств~ оборони України, Defense Ministry, Defence Ministry]
+  match: [Міноборони, Минобороны, Міністерств~ оборони України, Defense Ministry, Defence Ministry]
   except: [
-    Міноборони рф, Міноборони росі*, Минобороны росси*, Russian Defense Ministry, Russian Defence Ministry,
+    Міноборони рф, Міноборони росі*, Минобороны росси*, Минобороны рф, Міноборони США, Міноборони Британії,
+    Міноборони Великої, Міноборони Польщі, Міноборони Німеччини, Міноборони Румунії, Міноборони Білорусі,
+    Минобороны США, Минобороны Великобритании, Russian Defense Ministry, Russian Defence Ministry,
     Russia's Defense Ministry,
   ]
 - key: foreign-ministry

@@ -7,9 +7,9 @@
     масован~ удар~, російськ~ атак~, российск~ атак~, російськ~ удар~, российск~ удар~, ворож~ атак~, ворож~ удар~,
     атак~ рф, атаці рф, удар~ рф, атак~ росії, удар~ росії, атак~ росіян, росіяни атакували, росіяни вдарили,
     россияне атаковали, россияне ударили, рф атакувал~, рф вдарил~, росія атакувала, росія вдарила, Россия атаковала,
-    війська атакували, ворог атакував, ворог вдарив, окупанти атакували, окупанти вдарили, shelling, shelled,
-    glide bomb~, Russian attack~, Russian strike~, Russia attacks, Russia strikes, Russians attack*, Russians strike,
-    Russians hit,
+    війська атакували, ворог атакував, ворог вдарив, окупанти атакували, окупанти вдарили, завдал~ удар*,
+    завдав удар*, shelling, shelled, forces shell, Russian forces attack*, glide bomb~, Russian attack~,
+    Russian strike~, Russia attacks, Russia strikes, Russians attack*, Russians strike, Russians hit,
   ]
 - key: air-raid
   labels: {uk: Повітряна тривога, en: Air raid alert, ru: Воздушная тревога}
@@ -44,7 +44,7 @@
   aliases: [втрати ворога, втрати рф]
   match: [
     втрат~ ворога, втрат~ рф, втрат~ росі*, втрат~ окупантів, втрат~ противника, втрат~ армії рф, потер~ врага,
-    потер~ рф, потер~ росси*, Russian losses, Russia loses, Russia has lost,
+    потер~ рф, потер~ росси*, Russian losses, war casualty toll, Russia loses, Russia has lost,
   ]
 - key: weapons
   labels: {uk: Зброя, en: Weapons, ru: Оружие}
