@@ -1,0 +1,17 @@
+import { defineConfig } from 'orval';
+
+const input = {
+  target: './server/api/openapi.yaml',
+  filters: { mode: 'exclude' as const, tags: ['operations'] },
+};
+
+export default defineConfig({
+  client: {
+    input,
+    output: { client: 'fetch', mode: 'split', target: './src/api/generated/hortai.ts' },
+  },
+  schemas: {
+    input,
+    output: { client: 'zod', target: './src/api/generated/hortai.zod.ts' },
+  },
+});

@@ -1,0 +1,279 @@
+import { createStore } from 'zustand/vanilla';
+
+import { mergeVersions, toCard, type Article, type ArticleCard } from '@/domain/article';
+import { matchesQuery, type ArticleQuery } from '@/domain/articleQuery';
+import { isExpired, selectEvictions, type EvictionTarget } from '@/domain/eviction';
+import { getPosition, getPositionTime, isAfter, type Position } from '@/domain/position';
+import { applyEviction, reopenRange, type SyncState } from '@/domain/syncState';
+import type { Timestamp } from '@/domain/time';
+import type { KeyValueStore } from '@/platform/KeyValueStore';
+import { groupBy, isPresent, sumBy } from '@/utils/collections';
+import { Emitter } from '@/utils/Emitter';
+import { logError } from '@/utils/logError';
+import { TaskQueue } from '@/utils/TaskQueue';
+
+import { decodeValue, dropOversizedBody, encodeValue } from '../codec';
+import { cacheStateSchema, EMPTY_CACHE_STATE, mergeSummaries, type CacheState } from './cacheState';
+import { CACHE_STATE_KEY } from './keys';
+import {
+  decodeIndex,
+  decodeRow,
+  getSegment,
+  getSegmentEnd,
+  getSegmentStart,
+  searchIndex,
+  type IndexEntry,
+  type IndexRow,
+  type SegmentIndex,
+} from './segmentIndex';
+import { SegmentStorage } from './SegmentStorage';
+
+const MAX_INDEX_BATCH_SIZE = 16;
+
+export type CacheEvent = { type: 'saved'; cards: ArticleCard[] } | { type: 'cleared' };
+
+/** Committed together with the articles that justify it. */
+export interface SyncUpdate {
+  apply: (sync: SyncState) => SyncState;
+  refreshedAtMs?: number;
+}
+
+/** The downloaded articles and the sync state that describes which ones are missing. */
+export class ArticleCache {
+  readonly state = createStore<CacheState>(() => EMPTY_CACHE_STATE);
+  readonly events = new Emitter<CacheEvent>();
+  private readonly queue = new TaskQueue();
+  private readonly segments: SegmentStorage;
+
+  constructor(private readonly store: KeyValueStore) {
+    this.segments = new SegmentStorage(store);
+  }
+
+  async load(): Promise<void> {
+    const [value] = await this.store.getMany([CACHE_STATE_KEY]);
+    const stored = decodeValue(value, cacheStateSchema);
+    this.state.setState(stored ?? { needsReconciliation: true });
+    // Without the list of segments no query can run, so this case cannot wait for the next write.
+    if (!stored) await this.reconcile().catch(logError);
+  }
+
+  getSyncState(): SyncState {
+    return this.state.getState().sync;
+  }
+
+  getByteCount(): number {
+    return sumBy(this.state.getState().segments, (summary) => summary.byteCount);
+  }
+
+  getArticles(ids: readonly string[]): Promise<(Article | null)[]> {
+    return this.segments.readArticles(ids);
+  }
+
+  /** Returns the first `limit` matching cards after `position`, in list order. */
+  findCards(query: ArticleQuery, position: Position | null, limit: number): Promise<ArticleCard[]> {
+    return this.queue.run(async () => {
+      const cards: ArticleCard[] = [];
+      let after = position;
+      for (;;) {
+        const missingCount = limit - cards.length;
+        const rows = await this.findRows(query, after, missingCount);
+        const candidates = await this.segments.readCards(rows);
+        const damagedRows = rows.filter((_, offset) => candidates[offset] === null);
+        await this.dropDamagedRows(damagedRows).catch(logError);
+        cards.push(...candidates.filter(isPresent).filter((card) => matchesQuery(card, query)));
+        const lastRow = rows[missingCount - 1];
+        if (!lastRow || cards.length === limit) return cards;
+        after = getPosition(lastRow);
+      }
+    });
+  }
+
+  countArticles(query: ArticleQuery): Promise<number> {
+    return this.queue.run(async () => {
+      let count = 0;
+      await this.visitIndexes(this.listSegments(), (index) => {
+        count += searchIndex(index, query).length;
+        return true;
+      });
+      return count;
+    });
+  }
+
+  listEntriesSince(time: Timestamp): Promise<IndexEntry[]> {
+    return this.queue.run(async () => {
+      const segments = this.listSegments().filter((segment) => segment >= getSegment(time));
+      const indexes = (await this.segments.readIndexes(segments)).filter(isPresent);
+      return indexes.flatMap(decodeIndex).filter(({ publishedAt }) => publishedAt >= time);
+    });
+  }
+
+  saveArticles(articles: readonly Article[], update?: SyncUpdate): Promise<void> {
+    return this.queue.run(async () => {
+      const bySegment = groupBy(articles, ({ publishedAt }) => getSegment(publishedAt));
+      await this.detectDamage([...bySegment.keys()]);
+      await this.reconcileIfNeeded();
+      const cards: ArticleCard[] = [];
+      let { segments } = this.state.getState();
+      for (const [segment, incoming] of bySegment) {
+        const entries = await this.segments.readEntries(segment);
+        const changed = await this.selectChanged(incoming, entries);
+        if (changed.length === 0) continue;
+        if (cards.length === 0) await this.commit({ needsReconciliation: true });
+        const summary = await this.segments.writeArticles(segment, entries, changed);
+        segments = mergeSummaries(segments, [summary]);
+        cards.push(...changed.map(toCard));
+      }
+      if (cards.length === 0 && !update) return;
+      const { sync, lastRefreshAtMs } = this.state.getState();
+      await this.commit({
+        segments,
+        sync: update?.apply(sync) ?? sync,
+        lastRefreshAtMs: update?.refreshedAtMs ?? lastRefreshAtMs,
+        needsReconciliation: false,
+      });
+      this.events.emit({ type: 'saved', cards });
+    });
+  }
+
+  /** Evicts one segment per queued task, so that lists can read between them. */
+  async evict(target: EvictionTarget): Promise<void> {
+    let { excessBytes } = target;
+    for (const segment of this.listSegments().reverse()) {
+      if (excessBytes <= 0 && !isExpired(getSegmentStart(segment), target.expiresBefore)) return;
+      excessBytes -= await this.queue.run(() =>
+        this.evictFromSegment(segment, { ...target, excessBytes }),
+      );
+    }
+  }
+
+  /** Repairs the effects of an interrupted change or a damaged index, if there was one. */
+  reconcile(): Promise<void> {
+    return this.queue.run(() => this.reconcileIfNeeded());
+  }
+
+  clear(): Promise<void> {
+    return this.queue.run(async () => {
+      // A removal succeeds on full storage, and a missing state is rebuilt on launch.
+      await this.store.removeMany([CACHE_STATE_KEY]);
+      this.state.setState({ ...EMPTY_CACHE_STATE, needsReconciliation: true });
+      this.events.emit({ type: 'cleared' });
+      await this.segments.removeAll();
+      await this.commit({ needsReconciliation: false });
+    });
+  }
+
+  private listSegments(): number[] {
+    return this.state.getState().segments.map(({ segment }) => segment);
+  }
+
+  private async commit(changes: Partial<CacheState>): Promise<void> {
+    const state = { ...this.state.getState(), ...changes };
+    await this.store.setMany([[CACHE_STATE_KEY, encodeValue(state)]]);
+    this.state.setState(state);
+  }
+
+  private async reconcileIfNeeded(): Promise<void> {
+    if (!this.state.getState().needsReconciliation) return;
+    const segments = mergeSummaries([], await this.segments.reconcile());
+    const lost = this.listSegments().find((old) => !segments.some((kept) => kept.segment === old));
+    const sync = this.getSyncState();
+    this.state.setState({
+      segments,
+      sync: lost === undefined ? sync : reopenRange(sync, getSegmentEnd(lost)),
+    });
+    await this.commit({ needsReconciliation: false });
+  }
+
+  /** Reads the indexes of `segments`, and reopens the range of a listed one that is damaged. */
+  private async detectDamage(segments: readonly number[]): Promise<(SegmentIndex | null)[]> {
+    const indexes = await this.segments.readIndexes(segments);
+    segments.forEach((segment, offset) => {
+      if (indexes[offset] || !this.listSegments().includes(segment)) return;
+      this.state.setState((state) => ({
+        segments: state.segments.filter((summary) => summary.segment !== segment),
+        sync: reopenRange(state.sync, getSegmentEnd(segment)),
+        needsReconciliation: true,
+      }));
+    });
+    return indexes;
+  }
+
+  /** Reads in growing batches until `visit` returns false: most lists need only the first index. */
+  private async visitIndexes(
+    segments: readonly number[],
+    visit: (index: SegmentIndex) => boolean,
+  ): Promise<void> {
+    for (let start = 0; start < segments.length;) {
+      const batchSize = Math.min(Math.max(start, 1), MAX_INDEX_BATCH_SIZE);
+      const indexes = await this.detectDamage(segments.slice(start, start + batchSize));
+      if (!indexes.filter(isPresent).every(visit)) return;
+      start += batchSize;
+    }
+  }
+
+  private async findRows(
+    query: ArticleQuery,
+    after: Position | null,
+    limit: number,
+  ): Promise<IndexRow[]> {
+    const firstSegment = after === null ? Infinity : getSegment(getPositionTime(after));
+    const segments = this.listSegments().filter((segment) => segment <= firstSegment);
+    const rows: IndexRow[] = [];
+    await this.visitIndexes(segments, (index) =>
+      searchIndex(index, query).every((encodedRow) => {
+        const row = decodeRow(encodedRow);
+        if (after === null || isAfter(getPosition(row), after)) rows.push(row);
+        return rows.length < limit;
+      }),
+    );
+    return rows;
+  }
+
+  /** Returns the merged version of each article that is new, later than stored, or damaged. */
+  private async selectChanged(incoming: Article[], entries: IndexEntry[]): Promise<Article[]> {
+    const indexedVersions = new Map(entries.map(({ id, updatedAt }) => [id, updatedAt]));
+    const indexedIds = incoming.map(({ id }) => id).filter((id) => indexedVersions.has(id));
+    const storedArticles = (await this.segments.readArticles(indexedIds)).filter(isPresent);
+    const storedById = new Map(storedArticles.map((article) => [article.id, article]));
+    return incoming.flatMap((article) => {
+      const stored = storedById.get(article.id);
+      if (stored && article.updatedAt <= (indexedVersions.get(article.id) ?? '')) return [];
+      return dropOversizedBody(mergeVersions(stored, article));
+    });
+  }
+
+  private async dropDamagedRows(rows: readonly IndexRow[]): Promise<void> {
+    for (const [segment, damaged] of groupBy(rows, (row) => getSegment(row.publishedAt))) {
+      const ids = damaged.map(({ id }) => id);
+      await this.removeArticles(segment, ids, (sync) => reopenRange(sync, getSegmentEnd(segment)));
+    }
+  }
+
+  /** Returns the number of bytes freed. */
+  private async evictFromSegment(segment: number, target: EvictionTarget): Promise<number> {
+    const byteCount = this.getByteCount();
+    await this.detectDamage([segment]);
+    const entries = await this.segments.readEntries(segment);
+    const candidates = entries.map((entry) => ({ ...entry, time: entry.publishedAt })).reverse();
+    const evicted = selectEvictions(candidates, target);
+    const newest = evicted[evicted.length - 1];
+    if (newest) {
+      const ids = evicted.map(({ id }) => id);
+      await this.removeArticles(segment, ids, (sync) => applyEviction(sync, newest.time));
+    }
+    return byteCount - this.getByteCount();
+  }
+
+  /** The range is reopened before the cards go, so an interruption cannot leave a hidden gap. */
+  private async removeArticles(
+    segment: number,
+    ids: readonly string[],
+    reopen: (sync: SyncState) => SyncState,
+  ): Promise<void> {
+    const { sync, segments, needsReconciliation } = this.state.getState();
+    await this.segments.removeArticleValues(ids);
+    await this.commit({ sync: reopen(sync), needsReconciliation: true });
+    const summary = await this.segments.removeCards(segment, new Set(ids));
+    await this.commit({ segments: mergeSummaries(segments, [summary]), needsReconciliation });
+  }
+}

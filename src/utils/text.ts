@@ -1,0 +1,9 @@
+const encoder = new TextEncoder();
+
+export function countUtf8Bytes(text: string): number {
+  return encoder.encode(text).length;
+}
+
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
