@@ -9,8 +9,6 @@ import (
 	"net/http"
 	"os"
 
-	"github.com/redis/go-redis/v9"
-
 	"hortai/server/catalog"
 	"hortai/server/internal/collector"
 	"hortai/server/internal/config"
@@ -72,19 +70,6 @@ func (d Dependencies) complete(ctx context.Context, settings config.Config) (Dep
 		}
 	}
 	return d, nil
-}
-
-func connectRedis(ctx context.Context, redisURL string) (*redis.Client, error) {
-	options, err := redis.ParseURL(redisURL)
-	if err != nil {
-		// The parser's error quotes the URL, which may hold a password.
-		return nil, errors.New("REDIS_URL is not a valid Redis URL, such as redis://:password@host:6379/0")
-	}
-	client := redis.NewClient(options)
-	if err := client.Ping(ctx).Err(); err != nil {
-		return nil, errors.Join(fmt.Errorf("cannot connect to Redis at REDIS_URL: %w", err), client.Close())
-	}
-	return client, nil
 }
 
 func openMediaStorage(ctx context.Context, settings config.Config) (media.Storage, error) {
