@@ -146,6 +146,7 @@ func assertCaseOutcome(f *fixture, testCase feedCase, earlierArticles []store.Ar
 
 // assertSameArticle also checks that a `since` query returns the article again exactly when it was edited.
 func assertSameArticle(t *testing.T, earlier, actual store.Article) {
+	t.Helper()
 	assert.Equal(t, earlier.ID, actual.ID)
 	assert.Equal(t, earlier.Title != actual.Title, actual.UpdatedAt.After(earlier.UpdatedAt))
 }

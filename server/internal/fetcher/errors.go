@@ -8,8 +8,12 @@ import (
 	"time"
 )
 
-// maxRetryAfter keeps one wrong Retry-After header from suspending an outlet indefinitely.
-const maxRetryAfter = 24 * time.Hour
+const (
+	// maxRetryAfter keeps one wrong Retry-After header from suspending an outlet indefinitely.
+	maxRetryAfter = 24 * time.Hour
+	// defaultRetryAfter applies to a 429 without a readable Retry-After header.
+	defaultRetryAfter = time.Minute
+)
 
 var (
 	// ErrTooLarge reports a response body past its size limit.
@@ -56,6 +60,9 @@ func GetRetryAfter(err error, now time.Time) time.Duration {
 	}
 	if retryAt, err := http.ParseTime(statusError.retryAfter); err == nil {
 		return min(max(retryAt.Sub(now), 0), maxRetryAfter)
+	}
+	if statusError.StatusCode == http.StatusTooManyRequests {
+		return defaultRetryAfter
 	}
 	return 0
 }

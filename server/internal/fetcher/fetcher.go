@@ -113,7 +113,7 @@ func limitRedirects(_ *http.Request, via []*http.Request) error {
 }
 
 func newRequest(ctx context.Context, rawURL, mediaTypes string) (*http.Request, error) {
-	request, err := http.NewRequestWithContext(ctx, http.MethodGet, rawURL, nil)
+	request, err := http.NewRequestWithContext(ctx, http.MethodGet, rawURL, nil) //nolint:gosec // The transport refuses addresses that are not public.
 	if err != nil {
 		return nil, fmt.Errorf("build request: %w", err)
 	}
@@ -124,7 +124,7 @@ func newRequest(ctx context.Context, rawURL, mediaTypes string) (*http.Request, 
 }
 
 func sendRequest(client *http.Client, request *http.Request, maxSize int64) (Response, error) {
-	response, err := client.Do(request)
+	response, err := client.Do(request) //nolint:gosec // The transport refuses addresses that are not public.
 	if err != nil {
 		return Response{}, err
 	}

@@ -7,7 +7,7 @@ import (
 
 // ReadFile returns the file at path as if documentURL had served it, under the same size limit.
 func ReadFile(path, documentURL string, maxSize int64) (Response, error) {
-	file, err := os.Open(path) //nolint:gosec // The operator names the file.
+	file, err := os.Open(path)
 	if err != nil {
 		return Response{}, err
 	}

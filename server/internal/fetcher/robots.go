@@ -7,6 +7,7 @@ import (
 	"maps"
 	"net/http"
 	"net/url"
+	"regexp"
 	"sync"
 	"time"
 
@@ -17,6 +18,8 @@ const (
 	maxRobotsSize  = 512 << 10
 	robotsLifetime = 6 * time.Hour
 )
+
+var groupLinePattern = regexp.MustCompile(`(?i)(?:^\x{FEFF}?|[\r\n])[ \t]*((?:(user-agent)|allow|disallow)[ \t]*:[^\r\n]*)`)
 
 type robotsEntry struct {
 	rules     *robotstxt.RobotsData
@@ -83,11 +86,23 @@ func (c *robotsCache) fetchRules(ctx context.Context, origin string) (*robotstxt
 	if err != nil && !isRobotsAbsent(err) {
 		return nil, err
 	}
-	rules, err := robotstxt.FromBytes(response.Body)
+	rules, err := robotstxt.FromBytes(selectGroupLines(response.Body))
 	if err != nil {
 		return nil, fmt.Errorf("parse %s/robots.txt: %w", origin, err)
 	}
 	return rules, nil
+}
+
+// selectGroupLines keeps the User-agent lines and the rules that follow one. RFC 9309 has a crawler
+// ignore the rest, whereas the parser rejects a whole file for one stray rule or malformed extension.
+func selectGroupLines(document []byte) []byte {
+	var selected []byte
+	for _, match := range groupLinePattern.FindAllSubmatch(document, -1) {
+		if line, userAgentKey := match[1], match[2]; userAgentKey != nil || selected != nil {
+			selected = fmt.Appendf(selected, "%s\n", line)
+		}
+	}
+	return selected
 }
 
 // isRobotsAbsent reports whether err means that the origin has no rules.

@@ -75,6 +75,10 @@ func (s *Service) GetImage(ctx context.Context, id string, width int) ([]byte, e
 	results := s.creations.DoChan(fileName, func() (any, error) {
 		creationCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), creationTimeout)
 		defer cancel()
+		// Another creation may have finished since the read above.
+		if content, err := s.storage.ReadFile(creationCtx, fileName); !errors.Is(err, fs.ErrNotExist) {
+			return content, err
+		}
 		return s.createFile(creationCtx, id, width)
 	})
 	select {

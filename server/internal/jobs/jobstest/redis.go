@@ -40,7 +40,7 @@ func NewClient() (*redis.Client, error) {
 }
 
 // NewQueues returns queues that are deleted when the test ends.
-func NewQueues(t testing.TB) Queues {
+func NewQueues(t *testing.T) Queues {
 	t.Helper()
 	client, err := NewClient()
 	require.NoError(t, err, "TEST_REDIS_URL is not a Redis URL")
@@ -64,7 +64,7 @@ func (q Queues) RenameJobs(originals ...jobs.Job) []jobs.Job {
 }
 
 // DeleteAll does to these queues what FLUSHALL would, and leaves the server's other keys alone.
-func (q Queues) DeleteAll(t testing.TB) {
+func (q Queues) DeleteAll(t *testing.T) {
 	t.Helper()
 	require.NoError(t, q.Client.Eval(context.WithoutCancel(t.Context()), deleteQueuesScript, nil, q.Prefix).Err())
 }
