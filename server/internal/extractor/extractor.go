@@ -63,17 +63,18 @@ func Extract(document []byte, options Options) (Page, error) {
 		Section:  pageMetadata.findSection(),
 		Tags:     pageMetadata.listTags(),
 	}
-	isRestricted := pageMetadata.isRestricted() || hasBarrierElement(root)
+	isRestricted := pageMetadata.isRestricted() || hasBarrier(root)
 
 	body, err := extractBody(root, baseURL, options)
 	if err != nil {
 		return Page{}, err
 	}
-	page.ImageURL = cmp.Or(page.ImageURL, body.GetFirstImageURL())
-	leadImageURL := cmp.Or(options.LeadImageURL, page.ImageURL)
+	imageURL := cmp.Or(page.ImageURL, body.GetFirstImageURL())
+	leadImageURL := cmp.Or(options.LeadImageURL, imageURL)
 	body = body.RemoveRepeats(page.Title, leadImageURL).RemoveRepeats(options.Title, leadImageURL)
-	if isArticleText(body.GetText(), isRestricted) {
-		page.BodyHTML = body.RenderHTML()
+	text, subject := body.GetText(), page.Title+" "+options.Title+" "+pageMetadata.getMetaValue("og:description")
+	if isArticleText(text, isRestricted) && !isUnrelated(text, subject) {
+		page.ImageURL, page.BodyHTML = imageURL, body.RenderHTML()
 	}
 	return page, nil
 }

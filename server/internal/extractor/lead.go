@@ -25,7 +25,7 @@ func findDetachedLead(container *html.Node, text string, lengths textLengths) *h
 			if lead := findLastProse(sibling, lengths); lead != nil {
 				return lead
 			}
-			if sibling.DataAtom == atom.H1 || hasArticleMarkup(sibling) {
+			if hasElement(sibling, isHeadlineOrMain) {
 				return nil
 			}
 		}

@@ -12,13 +12,13 @@ import (
 	"hortai/server/internal/sanitizer"
 )
 
-// Shares of a page's running text from which an element is taken to wrap the article.
 const (
-	// minWrapperShare applies to a misleading name, such as class="page has-sidebar".
-	minWrapperShare = 0.4
-	// minHiddenWrapperShare applies to a page that stays hidden until its scripts have run. It is
-	// above one half, because some pages hold a hidden copy of the article for search engines.
-	minHiddenWrapperShare = 0.8
+	// minWrapperShare and minDominantShare are shares of a page's running text: an element with
+	// the first may wrap the article, and one with the second does.
+	minWrapperShare  = 0.4
+	minDominantShare = 0.8
+	// maxPeripheralProseLength is the most running text that a box beside an article usually has.
+	maxPeripheralProseLength = 2000
 )
 
 // Class and id words in the form that htmlnode.GetNameWords returns.
@@ -28,7 +28,7 @@ var (
 	layoutNames = []string{
 		"-byline", "-author-", "-authors-", "-bio-", "-dateline-", "-timestamp-", "-date-", "-time-", "-meta-", "-metadata-",
 		"-tags-", "-toolbar-", "-tools-", "-nav-", "-navigation-", "-menu-", "-pagination-", "-sidebar-", "-footer-", "-copyright-",
-		"-cookie-", "-cookies-", "-consent-", "-gdpr-", "-modal-", "-popup-", "-tooltip-", "-hovercard-",
+		"-cookie-", "-cookies-", "-consent-", "-gdpr-", "-modal-", "-popup-", "-tooltip-", "-hovercard-", "-vjs-", "-controls-",
 		"-disclaimer-", "-disclosure-", "-cta-", "-rating-", "-poll-", "-login-", "-rail-", "-nocontent-", "-noprint-", "-no-print-",
 	}
 	commentNames = []string{"-comment-", "-comments-", "-commentlist-", "-disqus-"}
@@ -41,28 +41,50 @@ func pruneDocument(root *html.Node, baseURL *url.URL) {
 	removeNodes(findOutermost(root, func(node *html.Node) bool { return isInvisible(node, baseURL) }))
 	// Comments go first, because a long thread would outweigh the article's own wrapper.
 	removeNodes(findOutermost(root, func(node *html.Node) bool {
-		return containsAny(htmlnode.GetNameWords(node), commentNames) && !hasArticleMarkup(node)
+		return containsAny(htmlnode.GetNameWords(node), commentNames) && !hasElement(node, isHeadlineOrMain)
 	}))
-	removePeripheralElements(root, sanitizer.IsHidden, minHiddenWrapperShare)
-	removePeripheralElements(root, func(node *html.Node) bool { return isPeripheral(node, baseURL) }, minWrapperShare)
+	removeHiddenElements(root)
+	removePeripheralElements(root, baseURL)
 }
 
-// removePeripheralElements removes the matching elements, except those that wrap the article: they
-// hold more than minShare of the page's running text, or its headline or declared body.
-func removePeripheralElements(root *html.Node, isMatch func(*html.Node) bool, minShare float64) {
+// removeHiddenElements reveals an article that stays hidden until scripts have run, and removes
+// everything else that is hidden, such as a copy of the article for search engines.
+func removeHiddenElements(root *html.Node) {
 	lengths := measureText(root, nil)
+	headline := htmlnode.FindDescendant(root, atom.H1)
 	removeNodes(findOutermost(root, func(node *html.Node) bool {
-		if !isMatch(node) {
+		if !sanitizer.IsHidden(node) {
 			return false
 		}
-		share := float64(lengths[node].prose) / float64(max(lengths[root].prose, 1))
-		if share > minShare || (share > 0 && !sanitizer.IsHidden(node) && hasArticleMarkup(node)) {
-			// Readability and the sanitizer would reject the wrapper for the same misleading attributes.
+		share := lengths.getProseShare(node, root)
+		if share > minDominantShare || (share > minWrapperShare && headline != nil && htmlnode.FindDescendant(node, atom.H1) == headline) {
 			node.Attr = nil
 			return false
 		}
 		return true
 	}))
+}
+
+func removePeripheralElements(root *html.Node, baseURL *url.URL) {
+	lengths := measureText(root, nil)
+	removeNodes(findOutermost(root, func(node *html.Node) bool {
+		if !isPeripheral(node, baseURL) {
+			return false
+		}
+		share := lengths.getProseShare(node, root)
+		if (share > 0 && hasElement(node, isHeadlineOrMain)) || (share > minWrapperShare && hasElement(node, isDeclaredBody)) {
+			// It wraps the article, as class="page has-sidebar" does, and Readability would reject it for that name.
+			node.Attr = nil
+			return false
+		}
+		// A long passage is left for Readability to judge by more than its name.
+		isLongPassage := share > minWrapperShare || lengths[node].prose > maxPeripheralProseLength
+		return !isLongPassage || isLandmark(node)
+	}))
+}
+
+func isLandmark(node *html.Node) bool {
+	return slices.Contains([]atom.Atom{atom.Nav, atom.Footer, atom.Dialog, atom.Aside}, node.DataAtom)
 }
 
 func isInvisible(node *html.Node, baseURL *url.URL) bool {
@@ -76,8 +98,7 @@ func isInvisible(node *html.Node, baseURL *url.URL) bool {
 }
 
 func isPeripheral(node *html.Node, baseURL *url.URL) bool {
-	switch node.DataAtom {
-	case atom.Nav, atom.Footer, atom.Dialog, atom.Aside:
+	if isLandmark(node) {
 		// A quotation names its author in a footer.
 		return node.Parent.DataAtom != atom.Blockquote
 	}
@@ -99,12 +120,14 @@ func isLinkPopup(node *html.Node) bool {
 		htmlnode.FindDescendant(node, atom.Img) != nil && htmlnode.FindDescendant(node, atom.A) != nil
 }
 
-func hasArticleMarkup(node *html.Node) bool {
-	isArticlePart := func(node *html.Node) bool {
-		return node.DataAtom == atom.H1 || node.DataAtom == atom.Main || node.DataAtom == atom.Body ||
-			htmlnode.GetAttribute(node, "itemprop") == "articleBody"
-	}
-	return isArticlePart(node) || len(findOutermost(node, isArticlePart)) > 0
+func isHeadlineOrMain(node *html.Node) bool {
+	return node.DataAtom == atom.H1 || node.DataAtom == atom.Main || node.DataAtom == atom.Body ||
+		htmlnode.GetAttribute(node, "itemprop") == "articleBody"
+}
+
+// hasElement reports whether node or one of its descendants matches.
+func hasElement(node *html.Node, isMatch func(*html.Node) bool) bool {
+	return isMatch(node) || len(findOutermost(node, isMatch)) > 0
 }
 
 func containsAny(text string, parts []string) bool {

@@ -8,8 +8,12 @@ import (
 	"golang.org/x/net/html/atom"
 )
 
-// minSentenceLength separates running text from labels, names and dates.
-const minSentenceLength = 50
+const (
+	// minSentenceLength separates running text from labels, names and dates.
+	minSentenceLength = 50
+	// maxLinkTextLength tells a link from an unclosed anchor that swallowed the text after it.
+	maxLinkTextLength = 600
+)
 
 // textLength counts the characters under a node.
 type textLength struct {
@@ -20,6 +24,10 @@ type textLength struct {
 }
 
 type textLengths map[*html.Node]textLength
+
+func (lengths textLengths) getProseShare(node, root *html.Node) float64 {
+	return float64(lengths[node].prose) / float64(max(lengths[root].prose, 1))
+}
 
 // measureText returns the lengths under every node of root, in one pass.
 func measureText(root *html.Node, readableTexts map[string]bool) textLengths {
@@ -52,9 +60,6 @@ func measureText(root *html.Node, readableTexts map[string]bool) textLengths {
 	measureNode(root)
 	return lengths
 }
-
-// maxLinkTextLength tells a link from an unclosed anchor that swallowed the text after it.
-const maxLinkTextLength = 600
 
 func measureTextNode(text string, readableTexts map[string]bool) textLength {
 	length := textLength{total: utf8.RuneCountInString(text)}

@@ -8,6 +8,7 @@ import (
 	"unicode/utf8"
 
 	"github.com/mmcdole/gofeed"
+	"golang.org/x/text/unicode/norm"
 
 	"hortai/server/internal/plaintext"
 	"hortai/server/internal/sanitizer"
@@ -58,20 +59,16 @@ func (c content) render(title, leadImageURL string) (summary, bodyHTML string) {
 	summary = buildSummary(cmp.Or(descriptionText, bodyText))
 
 	if bodyText == "" || bodyText == descriptionText {
-		if utf8.RuneCountInString(descriptionText) < minFullTextLength || strings.HasSuffix(descriptionText, "...") {
+		if utf8.RuneCountInString(descriptionText) < minFullTextLength || plaintext.EndsWithCut(descriptionText) {
 			return summary, ""
 		}
 		body, bodyText = description, descriptionText
 	}
-	if body.IsExcerpt() || endsWithCut(bodyText) {
+	isShortAndCut := plaintext.EndsWithCut(bodyText) && utf8.RuneCountInString(bodyText) < minFullTextLength
+	if isShortAndCut || body.IsExcerpt() || findExcerptMarker(bodyText) < len(bodyText) {
 		return summary, ""
 	}
 	return summary, body.RenderHTML()
-}
-
-func endsWithCut(text string) bool {
-	endsWithEllipsis := strings.HasSuffix(text, "…") || strings.HasSuffix(text, "...")
-	return findExcerptMarker(text) < len(text) || (endsWithEllipsis && utf8.RuneCountInString(text) < minFullTextLength)
 }
 
 // findExcerptMarker returns the byte offset of the marker, or len(text) when text has none.
@@ -105,5 +102,5 @@ func buildSummary(text string) string {
 		}
 		summary = joined
 	}
-	return summary
+	return norm.NFC.String(summary)
 }

@@ -60,6 +60,16 @@ func repairXML(document []byte) []byte {
 	return append(repaired, document[copiedLength:]...)
 }
 
+// removeFullTextNamespace makes gofeed return the inner markup of yandex:full-text. For an element
+// in a namespace it keeps only the direct text, which loses unescaped HTML.
+func removeFullTextNamespace(document []byte) []byte {
+	const qualifiedName = "yandex:full-text>"
+	if !bytes.Contains(document, []byte(qualifiedName)) {
+		return document
+	}
+	return bytes.ReplaceAll(document, []byte(qualifiedName), []byte("full-text>"))
+}
+
 // hasUndecodableTitles tells a wrong charset, which would leave every title without its letters,
 // from the single invalid byte of a truncated string.
 func hasUndecodableTitles(feed *gofeed.Feed) bool {

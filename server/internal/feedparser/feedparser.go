@@ -3,6 +3,7 @@ package feedparser
 
 import (
 	"bytes"
+	"errors"
 	"fmt"
 	"net/url"
 	"slices"
@@ -77,6 +78,9 @@ func Parse(document []byte, options Options) ([]Item, error) {
 }
 
 func parseDocument(document []byte, contentType string) (*gofeed.Feed, error) {
+	if len(bytes.TrimSpace(document)) == 0 {
+		return nil, errors.New("parse feed: the document is empty")
+	}
 	document, err := decodeDocument(document, contentType)
 	if err != nil {
 		return nil, err
@@ -84,7 +88,7 @@ func parseDocument(document []byte, contentType string) (*gofeed.Feed, error) {
 	parser := gofeed.NewParser()
 	// The scan would parse every body a second time, and it misses lazy images.
 	parser.RSSTranslator = &gofeed.DefaultRSSTranslator{DisableContentImageScan: true}
-	feed, err := parser.Parse(bytes.NewReader(repairXML(document)))
+	feed, err := parser.Parse(bytes.NewReader(removeFullTextNamespace(repairXML(document))))
 	if err != nil {
 		return nil, fmt.Errorf("parse feed: %w", err)
 	}

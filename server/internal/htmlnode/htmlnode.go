@@ -9,6 +9,8 @@ import (
 	"golang.org/x/net/html/atom"
 )
 
+const minSlugHyphenCount = 4
+
 // GetAttribute returns the trimmed value of the named attribute, or "" when node lacks it.
 func GetAttribute(node *html.Node, name string) string {
 	for _, attribute := range node.Attr {
@@ -69,6 +71,10 @@ func isVisibleText(node *html.Node) bool {
 // matches every naming convention, and only whole words of one name.
 func GetNameWords(node *html.Node) string {
 	class, id := GetAttribute(node, "class"), GetAttribute(node, "id")
+	// The id of a heading or section is usually its text, as in "time-to-share-the-results".
+	if isHeading(node) || strings.Count(id, "-") >= minSlugHyphenCount {
+		id = ""
+	}
 	if class == "" && id == "" {
 		return ""
 	}
@@ -81,6 +87,10 @@ func GetNameWords(node *html.Node) string {
 		writeWords(&words, name)
 	}
 	return words.String()
+}
+
+func isHeading(node *html.Node) bool {
+	return node.DataAtom == atom.H2 || node.DataAtom == atom.H3 || node.DataAtom == atom.H4
 }
 
 func writeWords(words *strings.Builder, name string) {

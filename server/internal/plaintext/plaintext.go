@@ -15,6 +15,8 @@ import (
 // maxEscapeDepth covers a CMS that escapes text which an editor had already pasted escaped.
 const maxEscapeDepth = 2
 
+const minCutLineLength = 40
+
 var (
 	// Only terminated references are decoded: html.UnescapeString alone turns "a&copy=1" into "a©=1".
 	entityPattern        = regexp.MustCompile(`&(#\d+|#[xX][0-9a-fA-F]+|[a-zA-Z][a-zA-Z0-9]+);`)
@@ -42,29 +44,25 @@ func DecodeEntities(text string) string {
 	return text
 }
 
-// CollapseWhitespace replaces each run of whitespace with one space and drops invalid bytes and
-// invisible characters. A single no-break space between two words is kept.
+// CollapseWhitespace replaces each run of whitespace, no-break spaces included, with one space.
+// It drops invalid bytes and invisible characters.
 func CollapseWhitespace(text string) string {
-	collapsed := make([]byte, 0, len(text))
-	var pendingSpace rune
-	for _, character := range text {
+	isAfterSpace := false
+	return strings.Map(func(character rune) rune {
 		switch {
-		case character == '\u00a0' && pendingSpace == 0 && len(collapsed) > 0:
-			pendingSpace = character
 		case unicode.IsSpace(character):
-			pendingSpace = ' '
-		case !isInvisible(character):
-			if pendingSpace != 0 {
-				collapsed = utf8.AppendRune(collapsed, pendingSpace)
-				pendingSpace = 0
+			if isAfterSpace {
+				return -1
 			}
-			collapsed = utf8.AppendRune(collapsed, character)
+			isAfterSpace = true
+			return ' '
+		case isInvisible(character):
+			return -1
+		default:
+			isAfterSpace = false
+			return character
 		}
-	}
-	if pendingSpace != 0 {
-		collapsed = append(collapsed, ' ')
-	}
-	return string(collapsed)
+	}, text)
 }
 
 func isInvisible(character rune) bool {
@@ -118,6 +116,14 @@ func endsWithOneLetterWord(text string) bool {
 func EndsWithPunctuation(text string) bool {
 	last, _ := utf8.DecodeLastRuneInString(strings.TrimRight(text, `"'»”’) `))
 	return strings.ContainsRune(".!?…:;。！？", last)
+}
+
+// EndsWithCut reports whether the last line of text is running text that stops at an ellipsis. A
+// short line such as "The story is being updated…" is complete.
+func EndsWithCut(text string) bool {
+	lastLine := text[strings.LastIndexByte(text, '\n')+1:]
+	return (strings.HasSuffix(text, "…") || strings.HasSuffix(text, "...")) &&
+		(lastLine == text || utf8.RuneCountInString(lastLine) >= minCutLineLength)
 }
 
 // IsSameText reports whether two texts have the same, non-empty comparison key.

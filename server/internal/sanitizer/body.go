@@ -34,15 +34,25 @@ type Body struct {
 	hasContinuationLink bool
 }
 
-// ConvertNodes sanitizes the children of each node and removes their boilerplate.
+// ConvertNodes sanitizes the nodes that hold an article and removes the boilerplate within them.
 // Relative URLs are resolved against baseURL.
 func ConvertNodes(nodes []*html.Node, baseURL *url.URL) Body {
 	converter := converter{baseURL: baseURL}
 	for _, node := range nodes {
-		converter.convertChildren(node)
+		converter.convertSelectedNode(node)
 		converter.endParagraph()
 	}
 	return converter.buildBody()
+}
+
+// convertSelectedNode keeps a block element as such. Any other node is a wrapper, whose name and style mean nothing.
+func (c *converter) convertSelectedNode(node *html.Node) {
+	switch node.DataAtom {
+	case atom.H2, atom.H3, atom.Blockquote, atom.Ul, atom.Ol, atom.Table, atom.Figure, atom.Img, atom.Iframe:
+		c.convertNode(node)
+	default:
+		c.convertChildren(node)
+	}
 }
 
 func (c *converter) buildBody() Body {

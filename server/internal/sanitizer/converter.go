@@ -60,11 +60,16 @@ func (c *converter) convertNode(node *html.Node) {
 		return
 	}
 	nameWords := htmlnode.GetNameWords(node)
-	if embedURL := FindEmbedURL(node, c.baseURL); embedURL != "" {
+	switch embedURL := FindEmbedURL(node, c.baseURL); {
+	case embedURL != "":
 		c.addEmbed(embedURL)
-	} else if isCaption(node, nameWords) {
+	case isCaption(node, nameWords):
 		c.convertCaption(node)
-	} else if !isBoilerplateBox(node, nameWords) {
+	case isBoilerplateBox(node, nameWords):
+		// Dropped with its content.
+	case isFigure(node, nameWords):
+		c.convertFigure(node)
+	default:
 		c.convertElement(node)
 	}
 }
@@ -83,8 +88,6 @@ func (c *converter) convertElement(node *html.Node) {
 		c.convertImage(node)
 	case atom.Noscript:
 		c.convertNoscript(node)
-	case atom.Figure:
-		c.convertFigure(node)
 	case atom.H1, atom.H2:
 		c.addBlocks(buildHeading(atom.H2, c.convertSubtree(node))...)
 	case atom.H3, atom.H4, atom.H5, atom.H6:

@@ -20,9 +20,10 @@ const (
 	// maxIconSize is the largest declared width or height, in pixels, of an icon or tracking pixel.
 	maxIconSize = 64
 	// preferredImageWidth is the widest rendition that the media route serves.
-	preferredImageWidth = 1280
-	maxCaptionLength    = 600
-	maxAltLength        = 300
+	preferredImageWidth      = 1280
+	maxCaptionLength         = 600
+	maxUnmarkedCaptionLength = 300
+	maxAltLength             = 300
 )
 
 var (
@@ -33,6 +34,7 @@ var (
 	// A URL in a srcset may itself contain commas, so candidates are matched and not split.
 	sourceSetCandidatePattern = regexp.MustCompile(`([^\s,]\S*)\s+(\d+)w`)
 
+	figureNames  = []string{"-image-", "-img-", "-photo-", "-picture-", "-figure-"}
 	captionNames = []string{
 		"caption-", "-credit-", "-credits-", "-cutline-",
 		"-photo-text-", "-photo-author-", "-photo-source-", "-photo-about-", "-photo-description-", "-photo-title-",
@@ -134,6 +136,12 @@ func ParseNoscriptImages(noscript *html.Node) []*html.Node {
 	return images
 }
 
+// isFigure also recognizes a div that is named for the image it holds beside a short text.
+func isFigure(node *html.Node, nameWords string) bool {
+	return node.DataAtom == atom.Figure || (node.DataAtom == atom.Div && containsAny(nameWords, figureNames) &&
+		htmlnode.FindDescendant(node, atom.Img) != nil && countCharacters(node) <= maxUnmarkedCaptionLength)
+}
+
 // convertFigure treats all text beside an image as its caption, wherever in the figure it stands.
 func (c *converter) convertFigure(node *html.Node) {
 	nested := converter{baseURL: c.baseURL, style: c.style}
@@ -181,7 +189,7 @@ func IsCaption(node *html.Node) bool {
 func isCaption(node *html.Node, nameWords string) bool {
 	return (node.DataAtom == atom.Figcaption || containsAny(nameWords, captionNames)) &&
 		node.DataAtom != atom.Img && htmlnode.FindDescendant(node, atom.Img) == nil &&
-		utf8.RuneCountInString(plaintext.CollapseWhitespace(htmlnode.GetText(node))) <= maxCaptionLength
+		countCharacters(node) <= maxCaptionLength
 }
 
 // convertCaption attaches a caption to the preceding image. Without an image it describes nothing and is dropped.

@@ -3,6 +3,7 @@ package sanitizer
 import (
 	"slices"
 	"strconv"
+	"strings"
 	"unicode/utf8"
 
 	"golang.org/x/net/html"
@@ -21,11 +22,16 @@ const (
 
 func buildHeading(element atom.Atom, content []block) []block {
 	for index, current := range content {
-		if current.element == atom.P && !current.isEmbed && utf8.RuneCountInString(current.getText()) <= maxHeadingLength {
+		if current.element == atom.P && !current.isEmbed && isHeadingText(current.getText()) {
 			content[index].element = element
 		}
 	}
 	return content
+}
+
+func isHeadingText(text string) bool {
+	length := utf8.RuneCountInString(text)
+	return length <= maxHeadingLength/2 || (length <= maxHeadingLength && !strings.HasSuffix(text, "."))
 }
 
 // buildQuote wraps the text of content in a quote. Figures and tables interrupt the quote, since
