@@ -63,6 +63,12 @@ rubrics:
       Точка зору, Openmind, Бізнес/Експерти]
     sections: [opinion, opinions, columns, column, kolonka, blog, blogs, pogljad, openmind, expert, experts, editorial]
 
+# Categories without a subject. All other categories are kept as the article's tags.
+genericCategories: [Новини, Новости, News, Всі новини, Усі новини, Все новости, Останні новини, Останні публікації, Стрічка новин,
+  Latest, Latest News, News Feed, Головне, Главное, Головна, Main, Top, Top News, Топ, Featured, Don't miss, Важливі, Важливе, Важное,
+  Актуально, Події, События, Events, Публікації, Publications, Статті, Статьи, Articles, Інше, Другое, Other, General,
+  Без категорії, Без рубрики, Uncategorized]
+
 # Categories that an outlet puts on every item, whatever its subject.
 ignoredCategories:
   texty.org.ua: [Политика]

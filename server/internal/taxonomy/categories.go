@@ -17,6 +17,7 @@ type categoriesFile struct {
 		Categories []string `yaml:"categories"`
 		Sections   []string `yaml:"sections"`
 	} `yaml:"rubrics"`
+	GenericCategories       []string            `yaml:"genericCategories"`
 	IgnoredCategoriesByHost map[string][]string `yaml:"ignoredCategories"`
 }
 
@@ -28,6 +29,7 @@ type rubricTable map[string]string
 type categoryMap struct {
 	categories              rubricTable
 	sections                rubricTable
+	genericCategories       []string
 	ignoredCategoriesByHost map[string][]string
 }
 
@@ -35,9 +37,10 @@ type categoryMap struct {
 type outletEvidence struct {
 	// rubricID is empty when no category or section is mapped.
 	rubricID string
-	// categories and sections may also spell dictionary tags.
+	// categories holds each level of each category that has a subject.
 	categories []string
-	sections   []string
+	// sections holds the link's mapped sections.
+	sections []string
 }
 
 func loadCategoryMap(files fs.FS, rubrics []Rubric) (*categoryMap, error) {
@@ -45,7 +48,12 @@ func loadCategoryMap(files fs.FS, rubrics []Rubric) (*categoryMap, error) {
 	if err := decodeFile(files, categoriesPath, &file); err != nil {
 		return nil, err
 	}
-	m := &categoryMap{categories: rubricTable{}, sections: rubricTable{}, ignoredCategoriesByHost: map[string][]string{}}
+	m := &categoryMap{
+		categories:              rubricTable{},
+		sections:                rubricTable{},
+		genericCategories:       foldNames(file.GenericCategories),
+		ignoredCategoriesByHost: map[string][]string{},
+	}
 	for _, entry := range file.Rubrics {
 		if findRubricIndex(rubrics, entry.RubricID) < 0 {
 			return nil, fmt.Errorf("%s: rubric %q is not in %s", categoriesPath, entry.RubricID, rubricsPath)
@@ -68,7 +76,7 @@ func (m *categoryMap) findEvidence(categories []string, link string) outletEvide
 		if slices.Contains(m.ignoredCategoriesByHost[host], foldPhrase(category)) {
 			continue
 		}
-		levels := splitLevels(category)
+		levels := slices.DeleteFunc(splitLevels(category), m.isGenericCategory)
 		evidence.rubricID = cmp.Or(evidence.rubricID, m.categories.findRubricID(levels))
 		evidence.categories = append(evidence.categories, levels...)
 	}
@@ -80,6 +88,10 @@ func (m *categoryMap) findEvidence(categories []string, link string) outletEvide
 		}
 	}
 	return evidence
+}
+
+func (m *categoryMap) isGenericCategory(name string) bool {
+	return slices.Contains(m.genericCategories, foldPhrase(name))
 }
 
 func (t rubricTable) addNames(names []string, rubricID string) error {

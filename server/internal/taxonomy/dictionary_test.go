@@ -87,8 +87,10 @@ func TestTagSources(t *testing.T) {
 			[]string{"world", "poland", "мости"},
 		},
 		{"an own tag adds its key", taxonomy.Input{Tags: []string{"Экономика"}}, []string{"society", "economy", "экономика"}},
-		{"a category adds its key", taxonomy.Input{Categories: []string{"Спорт/Теніс"}}, []string{"sport", "tennis"}},
-		{"a city adds its oblast", taxonomy.Input{Categories: []string{"Луцьк"}}, []string{"society", "lutsk", "volyn-oblast"}},
+		{"a category adds its key", taxonomy.Input{Categories: []string{"Спорт/Теніс"}}, []string{"sport", "tennis", "спорт", "теніс"}},
+		{"an unknown category is an own tag", taxonomy.Input{Categories: []string{"Мости"}}, []string{"society", "мости"}},
+		{"a generic category adds nothing", taxonomy.Input{Categories: []string{"Новини | Важливі"}}, []string{"society"}},
+		{"a city adds its oblast", taxonomy.Input{Title: "Луцьк"}, []string{"society", "lutsk", "volyn-oblast"}},
 		{"a city section adds only the oblast", taxonomy.Input{Link: "https://example.com/lutsk/1"}, []string{"regions", "volyn-oblast"}},
 		{"a language section adds nothing", taxonomy.Input{Link: "https://example.com/uk/1"}, []string{"society"}},
 	}

@@ -65,7 +65,7 @@ func parseWordPattern(source string) (wordPattern, error) {
 	}
 	tokens := tokenize(stem, math.MaxInt)
 	if len(tokens) != 1 || tokens[0].source != trimPossessive(stem) || tokens[0].folded == "" {
-		return wordPattern{}, fmt.Errorf("word %q must be letters and digits, optionally followed by ~, * or !", source)
+		return wordPattern{}, fmt.Errorf("word %q must be letters and digits, with an optional ~, * or ! marker", source)
 	}
 	if marker == wildcardMarker && utf8.RuneCountInString(stem) < minWildcardStemLength {
 		return wordPattern{}, fmt.Errorf("stem %q needs at least %d characters before *", stem, minWildcardStemLength)

@@ -37,7 +37,7 @@ type Input struct {
 // Result is the rubric and the tags of one article.
 type Result struct {
 	RubricID string
-	// Tags holds the rubric's key, the other dictionary keys, then the outlet's own tags, without duplicates.
+	// Tags holds the rubric's key, the other dictionary keys, then the outlet's tags and categories, without duplicates.
 	Tags []string
 }
 
@@ -90,13 +90,12 @@ func (t *Taxonomy) Classify(input Input) Result {
 	text := tokenizeArticle(input.Title, input.Summary, input.BodyText)
 	outlet := t.categories.findEvidence(input.Categories, input.Link)
 	rubricID := t.chooseRubric(outlet.rubricID, input.DefaultRubricID, text)
-	ownTags := normalizeOwnTags(input.Tags)
+	ownTags := normalizeOwnTags(slices.Concat(input.Tags, outlet.categories))
 
 	tags := slices.Concat(
 		[]string{rubricID},
 		t.dictionary.matchKeys(text.title),
 		t.dictionary.findKeys(ownTags),
-		t.dictionary.findKeys(outlet.categories),
 		t.dictionary.findSectionKeys(outlet.sections),
 		t.dictionary.matchKeys(text.lead),
 	)
