@@ -121,6 +121,7 @@ export default function createConfig({ config }: ConfigContext): ConfigContext['
       ],
       './plugins/withAndroidWidgetResources',
       './plugins/withAsyncStorageSize',
+      './plugins/withIosBackupExclusion',
     ],
   };
 }

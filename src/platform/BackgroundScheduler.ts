@@ -1,5 +1,5 @@
-/** `signal` aborts when the system's time limit is reached. A rejection is reported as a failure. */
-export type BackgroundTask = (signal: AbortSignal) => Promise<void>;
+/** Resolves to whether the work succeeded. `expirationSignal` aborts when the system ends the task. */
+export type BackgroundTask = (expirationSignal: AbortSignal) => Promise<boolean>;
 
 export interface BackgroundScheduler {
   /**

@@ -3,6 +3,7 @@ import type { AppServices } from '@/bootstrap/AppServices';
 import { API_URL } from './builders';
 import { FakeApiServer } from './FakeApiServer';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeLinkSource, FakeShareSheet } from './systemUiFakes';
 import {
   FakeBilling,
   FakeClock,
@@ -10,6 +11,7 @@ import {
   FakeLifecycle,
   FakeNetworkMonitor,
 } from './platformFakes';
+import { FakeBackgroundScheduler, FakeWidgetBridge } from './widgetFakes';
 
 export interface TestServices extends AppServices {
   server: FakeApiServer;
@@ -19,6 +21,10 @@ export interface TestServices extends AppServices {
   clock: FakeClock;
   lifecycle: FakeLifecycle;
   billing: FakeBilling;
+  widgetBridge: FakeWidgetBridge;
+  backgroundScheduler: FakeBackgroundScheduler;
+  linkSource: FakeLinkSource;
+  shareSheet: FakeShareSheet;
 }
 
 /** An English-language phone on Wi-Fi with empty storage, and a server without articles. */
@@ -39,5 +45,9 @@ export function createTestServices(): TestServices {
     lifecycle: new FakeLifecycle(),
     devicePreferences: { getLanguageCodes: () => ['en'], isDarkMode: () => false },
     billing: new FakeBilling(),
+    widgetBridge: new FakeWidgetBridge(),
+    backgroundScheduler: new FakeBackgroundScheduler(),
+    linkSource: new FakeLinkSource(),
+    shareSheet: new FakeShareSheet(),
   };
 }

@@ -102,6 +102,12 @@ describe('the iOS app', () => {
     expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
   });
 
+  it('excludes the saved images from backup at launch', () => {
+    expect(readOutputFile('ios/Hortai/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^}]+isExcludedFromBackup = true/,
+    );
+  });
+
   it('supports all four orientations', () => {
     expect(infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
   });

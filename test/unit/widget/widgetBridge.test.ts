@@ -1,4 +1,4 @@
-import { createExpoWidgetBridge } from '@/platform/expoWidgetBridge';
+import { createWidgetBridge } from '@/platform/phone/widgetBridge';
 import type { WidgetHeadline, WidgetSnapshot } from '@/widget/WidgetSnapshot';
 
 import { buildWidgetHeadline, buildWidgetSnapshot } from '../../fakes/buildWidgetSnapshot';
@@ -38,7 +38,7 @@ jest.mock('expo-file-system', () => {
 });
 
 async function writeHeadlines(headlines: WidgetHeadline[]): Promise<WidgetHeadline[]> {
-  await createExpoWidgetBridge(mockUpdateWidgets).writeSnapshot(buildWidgetSnapshot({ headlines }));
+  await createWidgetBridge(mockUpdateWidgets).writeSnapshot(buildWidgetSnapshot({ headlines }));
   return mockUpdateWidgets.mock.lastCall![0].headlines;
 }
 
