@@ -10,6 +10,8 @@ import (
 	"log/slog"
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"hortai/server/catalog"
 	"hortai/server/internal/fetcher"
 	"hortai/server/internal/jobs"
@@ -23,6 +25,9 @@ const (
 	pageWorkerCount = 16
 	logoWorkerCount = 4
 )
+
+// Writers hold a database connection while they wait for the article clock. The API needs the others.
+const maxWriterCount = 4
 
 // Schedule holds the collector's intervals.
 type Schedule struct {
@@ -56,6 +61,8 @@ type Collector struct {
 	logger   *slog.Logger
 	now      func() time.Time
 	schedule Schedule
+
+	writeSlots *semaphore.Weighted
 }
 
 // New returns a Collector. Call ApplyCatalog before running its jobs.
@@ -68,6 +75,8 @@ func New(dependencies Dependencies, schedule Schedule) *Collector {
 		logger:   dependencies.Logger,
 		now:      func() time.Time { return dependencies.Now().UTC().Truncate(time.Millisecond) },
 		schedule: schedule,
+
+		writeSlots: semaphore.NewWeighted(maxWriterCount),
 	}
 }
 
@@ -86,6 +95,14 @@ func (c *Collector) ListJobs() []jobs.Job {
 			Run:          func(ctx context.Context, _ string) error { return c.purgeExpired(ctx) },
 		},
 	}
+}
+
+func (c *Collector) applyChanges(ctx context.Context, changes store.ChangeSet) error {
+	if err := c.writeSlots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer c.writeSlots.Release(1)
+	return c.store.ApplyChanges(ctx, changes)
 }
 
 // newPublisherJob returns a job with one task per publisher, so a slow outlet occupies one worker.

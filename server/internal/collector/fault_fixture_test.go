@@ -257,20 +257,20 @@ func (d *deployment) assertCollected(outlets ...*outlet) {
 	assert.ElementsMatch(d.t, expectedLinks, actualLinks)
 }
 
-// blockIngestion stops the next ingestion inside its transaction, after it has inserted its articles.
+// blockIngestion stops the next ingestion inside its transaction, after it has inserted its keys and before it inserts its articles.
 func (d *deployment) blockIngestion() (waitUntilBlocked, unblock func()) {
 	d.t.Helper()
 	ctx := d.t.Context()
 	connection, err := pgx.Connect(ctx, d.databaseURL)
 	require.NoError(d.t, err)
-	_, err = connection.Exec(ctx, "BEGIN; LOCK TABLE item_keys IN SHARE MODE")
+	_, err = connection.Exec(ctx, "BEGIN; SELECT FROM article_clock FOR UPDATE")
 	require.NoError(d.t, err)
 	waitUntilBlocked = func() {
 		d.waitUntil("an ingestion is blocked", func() bool {
 			var isBlocked bool
 			require.NoError(d.t, connection.QueryRow(ctx, `
 				SELECT EXISTS (
-					SELECT FROM pg_locks WHERE NOT granted AND relation = 'item_keys'::regclass
+					SELECT FROM pg_locks WHERE relation = 'item_keys'::regclass AND mode = 'RowExclusiveLock'
 						AND database = (SELECT oid FROM pg_database WHERE datname = current_database())
 				)`).Scan(&isBlocked))
 			return isBlocked

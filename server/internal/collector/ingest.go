@@ -44,7 +44,7 @@ func (c *Collector) ingestListings(ctx context.Context, publisher catalog.Publis
 		if err != nil {
 			return err
 		}
-		if err := c.store.ApplyChanges(ctx, changes); err != nil {
+		if err := c.applyChanges(ctx, changes); err != nil {
 			return err
 		}
 	}

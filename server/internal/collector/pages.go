@@ -50,7 +50,7 @@ func (c *Collector) extractPage(ctx context.Context, publisher catalog.Publisher
 	}
 	deriveFields(&entry, publisher, c.catalog.Taxonomy)
 	images := redirectImages(&entry)
-	return c.store.ApplyChanges(ctx, store.ChangeSet{Updates: []store.Entry{entry}, Images: images})
+	return c.applyChanges(ctx, store.ChangeSet{Updates: []store.Entry{entry}, Images: images})
 }
 
 // attemptPage updates entry with the page's content, or with the time of another attempt.

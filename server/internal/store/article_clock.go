@@ -17,20 +17,23 @@ type ArticleWriter func(tx *gorm.DB, updatedAt time.Time) (hasVisibleChange bool
 // updated_at values are in commit order and a reader that polls with `since` misses no row.
 // A sequence or now() would not do: both are assigned before the commit, in another order.
 func (s *Store) WriteArticles(ctx context.Context, write ArticleWriter) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var updatedAt time.Time
-		err := tx.Raw(`
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return writeUnderClock(tx, write) })
+}
+
+// writeUnderClock is WriteArticles as the last step of transaction tx.
+func writeUnderClock(tx *gorm.DB, write ArticleWriter) error {
+	var updatedAt time.Time
+	err := tx.Raw(`
 			SELECT greatest(date_trunc('milliseconds', clock_timestamp()), issued_at + interval '1 millisecond')
 			FROM article_clock FOR UPDATE`).Scan(&updatedAt).Error
-		if err != nil {
-			return fmt.Errorf("lock article clock: %w", err)
-		}
-		hasVisibleChange, err := write(tx, updatedAt.UTC())
-		if err != nil || !hasVisibleChange {
-			return err
-		}
-		return tx.Exec(`UPDATE article_clock SET issued_at = ?`, updatedAt).Error
-	})
+	if err != nil {
+		return fmt.Errorf("lock article clock: %w", err)
+	}
+	hasVisibleChange, err := write(tx, updatedAt.UTC())
+	if err != nil || !hasVisibleChange {
+		return err
+	}
+	return tx.Exec(`UPDATE article_clock SET issued_at = ?`, updatedAt).Error
 }
 
 // ReadArticleClock returns the time of the latest committed change. Every later commit has a

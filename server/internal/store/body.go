@@ -55,6 +55,9 @@ func (s *Store) PausePages(ctx context.Context, publisherID string, resumeAt tim
 // RemoveBodies cancels the extractions of the publishers in both lists. It removes the bodies that
 // came from pages for feedOnlyIDs, and all bodies for summaryOnlyIDs.
 func (s *Store) RemoveBodies(ctx context.Context, feedOnlyIDs, summaryOnlyIDs []string) error {
+	if len(feedOnlyIDs)+len(summaryOnlyIDs) == 0 {
+		return nil
+	}
 	err := s.WriteArticles(ctx, func(tx *gorm.DB, updatedAt time.Time) (bool, error) {
 		result := tx.Exec(`
 			WITH affected AS (

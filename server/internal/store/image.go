@@ -1,10 +1,11 @@
 package store
 
 import (
+	"cmp"
 	"context"
 	"fmt"
-	"maps"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/lib/pq"
@@ -78,17 +79,15 @@ func (s *Store) DeleteExpiredImages(ctx context.Context, ids []string, cutoff ti
 }
 
 func upsertImages(tx *gorm.DB, images []Image) error {
+	images = slices.SortedFunc(slices.Values(images), func(first, second Image) int {
+		return cmp.Or(strings.Compare(first.ID, second.ID), second.PublishedAt.Compare(first.PublishedAt))
+	})
 	// ON CONFLICT rejects a statement that names one row twice.
-	newestByID := make(map[string]Image, len(images))
-	for _, image := range images {
-		if other, isRepeated := newestByID[image.ID]; !isRepeated || image.PublishedAt.After(other.PublishedAt) {
-			newestByID[image.ID] = image
-		}
-	}
+	images = slices.CompactFunc(images, func(first, second Image) bool { return first.ID == second.ID })
 	keepNewest := clause.OnConflict{
 		Columns:   []clause.Column{{Name: "id"}},
 		DoUpdates: clause.AssignmentColumns([]string{"published_at"}),
 		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("images.published_at < excluded.published_at")}},
 	}
-	return insertRows(tx.Clauses(keepNewest).Session(&gorm.Session{}), slices.Collect(maps.Values(newestByID)))
+	return insertRows(tx.Clauses(keepNewest).Session(&gorm.Session{}), images)
 }
