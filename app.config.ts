@@ -34,7 +34,7 @@ const locales = Object.fromEntries(
 const androidLayout = './src/widget/widgets.android.tsx';
 
 // An Android layout is not told its size, so there the large widget is a separate picker entry.
-export const widgets = [
+const widgets = [
   {
     name: 'Headlines',
     displayName: systemTexts.en.widgetName,

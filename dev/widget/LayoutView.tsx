@@ -22,6 +22,13 @@ interface LayoutViewProps {
 const STYLE_MAPPERS = { ios: getSwiftUiStyle, android: getGlanceStyle };
 const ANDROID_DRAWABLES: Record<string, string> = { widget_logo: logo.dataUri };
 
+/** Returns the address that starts the app's browser preview with `link`. Other options are kept. */
+function getLaunchUrl(link: string): string {
+  const query = new URLSearchParams(location.search);
+  query.set('link', link);
+  return `/?${query}`;
+}
+
 function getLineLimitStyle(lineCount: number | undefined): CSSProperties {
   if (lineCount === undefined) return {};
   if (lineCount === 1)
@@ -54,10 +61,9 @@ export function LayoutView({ node, platform, fontScale }: LayoutViewProps): Reac
   const url = getLinkUrl(node);
   if (url === undefined) return <div style={style}>{children}</div>;
 
-  // In a browser, the app receives `app://<path>` as `/<path>`.
   const label = findModifier(node, 'accessibilityLabel')?.label;
   return (
-    <a href={url.replace('app://', '/')} aria-label={label} style={style}>
+    <a href={getLaunchUrl(url)} aria-label={label} style={style}>
       {children}
     </a>
   );

@@ -2,14 +2,20 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
-import { buildWidgetBundle } from './buildWidgetBundle';
+import type { WidgetBundle, WidgetPlatform } from './layoutRuntime';
+import { loadAppWidgets } from './loadAppWidgets';
+import { runWidgetScript } from './runWidgetScript';
+
+function buildWidgetBundle(platform: WidgetPlatform): WidgetBundle {
+  return {
+    runtimeScript: runWidgetScript('build-bundle.mjs', platform),
+    widgets: loadAppWidgets(platform, 'production').widgets,
+  };
+}
 
 /** Returns one self-contained HTML document that executes and draws the real layouts. */
 export async function buildPreviewPage(): Promise<string> {
-  const bundles = {
-    ios: await buildWidgetBundle('ios'),
-    android: await buildWidgetBundle('android'),
-  };
+  const bundles = { ios: buildWidgetBundle('ios'), android: buildWidgetBundle('android') };
   const { outputFiles } = await build({
     entryPoints: [path.join(__dirname, 'previewPage.tsx')],
     define: { WIDGET_BUNDLES: JSON.stringify(bundles) },

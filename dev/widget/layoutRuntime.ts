@@ -10,7 +10,7 @@ export interface RegisteredWidget {
   initialProps: LayoutProps;
 }
 
-/** What Xcode or Gradle embeds in the app. */
+/** The widget runtime of one platform, and the layouts that it executes. */
 export interface WidgetBundle {
   runtimeScript: string;
   widgets: Record<string, RegisteredWidget>;

@@ -1,16 +1,14 @@
-import type { Runtime } from '@/bootstrap/createRuntime';
 import { refreshInBackground } from '@/bootstrap/runtimeActions';
 import { MINUTE_MS } from '@/domain/time';
 
-import type { WidgetUpdater } from './WidgetUpdater';
+import type { RuntimeWithWidget } from './attachWidget';
 
 /** Android ends a task after 10 minutes without notice; iOS announces its own, variable limit. */
 export const BACKGROUND_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Refreshes the cache and then the widget. Resolves to whether the refresh succeeded. */
 export async function runBackgroundRefresh(
-  runtime: Runtime,
-  widgetUpdater: WidgetUpdater,
+  runtime: RuntimeWithWidget,
   expirationSignal: AbortSignal,
 ): Promise<boolean> {
   expirationSignal.addEventListener('abort', () => {
@@ -19,6 +17,6 @@ export async function runBackgroundRefresh(
   });
   const outcome = await refreshInBackground(runtime, BACKGROUND_TIMEOUT_MS);
   // The system suspends the process when the task resolves, so the last write is awaited.
-  await widgetUpdater.update();
+  await runtime.widgetUpdater.update();
   return outcome === 'succeeded';
 }

@@ -11,7 +11,7 @@ import {
   FakeLifecycle,
   FakeNetworkMonitor,
 } from './platformFakes';
-import { FakeBackgroundScheduler, FakeWidgetBridge } from './widgetFakes';
+import { FakeWidgetBridge } from './FakeWidgetBridge';
 
 export interface TestServices extends AppServices {
   server: FakeApiServer;
@@ -22,7 +22,6 @@ export interface TestServices extends AppServices {
   lifecycle: FakeLifecycle;
   billing: FakeBilling;
   widgetBridge: FakeWidgetBridge;
-  backgroundScheduler: FakeBackgroundScheduler;
   linkSource: FakeLinkSource;
   shareSheet: FakeShareSheet;
 }
@@ -46,7 +45,7 @@ export function createTestServices(): TestServices {
     devicePreferences: { getLanguageCodes: () => ['en'], isDarkMode: () => false },
     billing: new FakeBilling(),
     widgetBridge: new FakeWidgetBridge(),
-    backgroundScheduler: new FakeBackgroundScheduler(),
+    backgroundScheduler: { schedulePeriodicTask: async () => undefined },
     linkSource: new FakeLinkSource(),
     shareSheet: new FakeShareSheet(),
   };

@@ -1,6 +1,6 @@
 import { PLATFORMS } from '../../dev/widget/layoutRuntime';
+import { loadAppWidgets } from '../../dev/widget/loadAppWidgets';
 import { buildWidgetSnapshot, WIDGET_UPDATE_TIME } from '../fakes/buildWidgetSnapshot';
-import { loadAppWidgets } from './support/loadAppWidgets';
 import { getEmbeddedWidget, renderWidget } from './support/renderWidget';
 
 const snapshot = buildWidgetSnapshot();
@@ -34,9 +34,11 @@ describe('updateWidgets', () => {
     updateWidgets(snapshot);
 
     const { initialProps } = getEmbeddedWidget({ platform: 'ios', size: 'large' });
-    expect(widgets.Headlines!.updateTimeline).toHaveBeenCalledWith([
-      { date: WIDGET_UPDATE_TIME, props: { ...initialProps, snapshot } },
-      { date: new Date(2027, 0, 12), props: { ...initialProps, snapshot } },
+    expect(widgets.Headlines!.updates).toEqual([
+      [
+        { date: WIDGET_UPDATE_TIME, props: { ...initialProps, snapshot } },
+        { date: new Date(2027, 0, 12), props: { ...initialProps, snapshot } },
+      ],
     ]);
   });
 
@@ -49,6 +51,6 @@ describe('updateWidgets', () => {
     updateWidgets(snapshot);
 
     const { initialProps } = getEmbeddedWidget({ platform: 'android', size });
-    expect(widgets[name]!.updateSnapshot).toHaveBeenCalledWith({ ...initialProps, snapshot });
+    expect(widgets[name]!.updates).toEqual([{ ...initialProps, snapshot }]);
   });
 });

@@ -3,11 +3,20 @@ import { cp, mkdtemp, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { buildWidgetBundle } from '../../../dev/widget/buildWidgetBundle';
-import { PLATFORMS } from '../../../dev/widget/layoutRuntime';
-import { PROJECT_ROOT } from './outputFiles';
+import {
+  PLATFORMS,
+  type WidgetBundle,
+  type WidgetPlatform,
+} from '../../../dev/widget/layoutRuntime';
+import { runWidgetScript } from '../../../dev/widget/runWidgetScript';
+import { getOutputPath, PROJECT_ROOT } from './outputFiles';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'app.json', 'package.json', 'assets', 'plugins', 'src'];
+
+const REGISTRY_CONFIG_PATHS: Record<WidgetPlatform, string> = {
+  ios: 'ios/ExpoWidgetsTarget/ExpoWidgetsLayoutRegistry.config.json',
+  android: 'android/app/src/main/expo-widgets-layout-registry.config.json',
+};
 
 /** `expo prebuild` rewrites package.json, so it runs on a copy of the project. */
 async function runPrebuild(directory: string): Promise<void> {
@@ -25,6 +34,14 @@ async function runPrebuild(directory: string): Promise<void> {
   });
 }
 
+/** Builds the runtime and the layouts that the prebuilt project would embed. */
+function buildWidgetBundle(platform: WidgetPlatform): WidgetBundle {
+  const configPath = getOutputPath(REGISTRY_CONFIG_PATHS[platform]);
+  const runtimeScript = runWidgetScript('build-bundle.mjs', platform);
+  const registry = runWidgetScript('build-layout-registry.mjs', platform, [configPath]);
+  return { runtimeScript, widgets: JSON.parse(registry).widgets };
+}
+
 /** Writes both native projects and both widget bundles to a temporary directory. */
 export default async function buildNativeOutput(): Promise<void> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'hortai-native-'));
@@ -32,7 +49,7 @@ export default async function buildNativeOutput(): Promise<void> {
   process.env.EXPO_OFFLINE = '1';
   await runPrebuild(outputDirectory);
   for (const platform of PLATFORMS) {
-    const bundle = await buildWidgetBundle(platform);
+    const bundle = buildWidgetBundle(platform);
     await writeFile(path.join(outputDirectory, `widget.${platform}.json`), JSON.stringify(bundle));
   }
 }

@@ -8,7 +8,7 @@ let app: WidgetTestApp;
 let expiration: AbortController;
 
 function runTask(): Promise<boolean> {
-  return runBackgroundRefresh(app.runtime, app.updater, expiration.signal);
+  return runBackgroundRefresh(app.runtime, expiration.signal);
 }
 
 beforeEach(async () => {

@@ -1,16 +1,16 @@
+import { attachWidget, type RuntimeWithWidget } from '@/widget/attachWidget';
 import type { WidgetSnapshot } from '@/widget/WidgetSnapshot';
-import { WidgetUpdater } from '@/widget/WidgetUpdater';
 
 import { createTestServices } from '../../fakes/createTestServices';
 import { launchApp, type TestApp } from '../support';
 
 export interface WidgetTestApp extends TestApp {
-  updater: WidgetUpdater;
+  runtime: RuntimeWithWidget;
 }
 
 export async function launchAppWithWidget(services = createTestServices()): Promise<WidgetTestApp> {
   const app = await launchApp(services);
-  return { ...app, updater: await WidgetUpdater.start(app.runtime) };
+  return { ...app, runtime: await attachWidget(app.runtime) };
 }
 
 export function getSnapshot({ services }: TestApp): WidgetSnapshot {

@@ -220,7 +220,7 @@ describe('the widget is not reloaded', () => {
     services.widgetBridge.snapshots.length = 0;
     const restartedApp = await launchAppWithWidget(services);
 
-    await restartedApp.updater.update();
+    await restartedApp.runtime.widgetUpdater.update();
 
     expect(services.widgetBridge.snapshots).toEqual([]);
   });
@@ -263,7 +263,7 @@ describe('writes', () => {
     await refreshApp(app);
     app.services.widgetBridge.beforeWrite = async () => undefined;
 
-    await app.updater.update();
+    await app.runtime.widgetUpdater.update();
 
     expect(listHeadlineIds(app)).toEqual(['society']);
   });
