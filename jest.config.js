@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'nativewind',
+  'react-error-boundary',
   '@shopify/flash-list',
   '@bsky.app',
   '@lingui',

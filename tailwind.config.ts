@@ -38,6 +38,7 @@ export default {
       small: ['14px', { lineHeight: '20px' }],
       caption: ['12px', { lineHeight: '16px' }],
       overline: ['11px', { lineHeight: '16px', letterSpacing: '0.4px' }],
+      tab: ['11px', { lineHeight: '14px' }],
     },
     extend: {
       borderRadius: { control: '16px', card: '18px', 'card-large': '20px', group: '24px' },

@@ -8,6 +8,9 @@ export const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 /** The system reports no event when a connection that carried no data starts to work. */
 export const UNREACHABLE_RETRY_INTERVAL_MS = 30_000;
 
+/** Maintenance lists files and reads every bookmark and index, which must not delay the first rows. */
+export const LAUNCH_MAINTENANCE_DELAY_MS = 1000;
+
 /** Refreshes now and on every trigger, until the returned function is called. */
 export function startRuntime(runtime: Runtime): () => void {
   const { services, connectivity, refresher, feedback, settings, maintenance } = runtime;
@@ -26,6 +29,11 @@ export function startRuntime(runtime: Runtime): () => void {
       .getStatus()
       .then((status) => connectivity.setNetworkStatus(status), logError);
     synchronize('automatic');
+  }
+
+  async function runLaunchMaintenance(): Promise<void> {
+    await maintenance.enforceLimits();
+    await runtime.cache.preloadIndexes();
   }
 
   function retryIfUnreachable(): void {
@@ -59,13 +67,18 @@ export function startRuntime(runtime: Runtime): () => void {
     setInterval(retryIfUnreachable, UNREACHABLE_RETRY_INTERVAL_MS),
   ];
 
+  const maintenanceTimer = setTimeout(
+    () => runLaunchMaintenance().catch(logError),
+    LAUNCH_MAINTENANCE_DELAY_MS,
+  );
+
   synchronize('automatic');
-  maintenance.enforceLimits().catch(logError);
   void runtime.purchases.detectOwnership();
 
   return () => {
     for (const unsubscribe of subscriptions) unsubscribe();
     for (const timer of timers) clearInterval(timer);
+    clearTimeout(maintenanceTimer);
     void refresher.cancel();
   };
 }

@@ -11,6 +11,7 @@ const SIZE_CLASSES = {
   small: 'text-small',
   caption: 'text-caption',
   overline: 'text-overline uppercase',
+  tab: 'text-tab',
 };
 
 const WEIGHT_CLASSES = {

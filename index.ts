@@ -1,0 +1,4 @@
+import { createProductionServices } from '@/bootstrap/createProductionServices';
+import { startApp } from '@/bootstrap/startApp';
+
+startApp(createProductionServices());
