@@ -57,6 +57,19 @@ func TestExtractKeepsEditorialBlocks(t *testing.T) {
 	}
 }
 
+func TestExtractKeepsShortClosingLines(t *testing.T) {
+	tests := []struct{ name, lines string }{
+		{"schedule", "<p>10:00 відкриття</p><p>12:30 перший автобус</p>"},
+		{"labelled source", `<p>Джерело: <a href="https://rada.example.org/">міська рада Вербограда</a></p>`},
+		{"cited document", `<p><a href="https://rada.example.org/plan">Повний план робіт на 2027 рік</a></p>`},
+	}
+	for _, test := range tests {
+		t.Run(test.name, func(t *testing.T) {
+			assert.Equal(t, articleText+test.lines, extractBody(t, buildArticle(articleText+test.lines)))
+		})
+	}
+}
+
 func TestExtractKeepsTheLeadThatTheTextRefersTo(t *testing.T) {
 	const lead = "Рух мостом через Вербку відновлять раніше, ніж планувала міська рада."
 	text := "<p>Про це повідомила пресслужба ради.</p>" + articleText + articleText
@@ -144,7 +157,8 @@ func TestExtractNamesTheCauseOfAnError(t *testing.T) {
 	}{
 		{"relative page URL", "", extractor.Options{PageURL: "/news"}, `"/news" is not an absolute`},
 		{"malformed selector", "", extractor.Options{PageURL: pageURL, BodySelector: "div["}, `CSS selector "div["`},
-		{"too many elements", strings.Repeat("<br>", 50_001), extractor.Options{PageURL: pageURL}, "more than 50000 elements"},
+		{"too many tags", strings.Repeat("<br>", 100_001), extractor.Options{PageURL: pageURL}, "more than 100000 tags"},
+		{"too much nesting", strings.Repeat("<div>", 400) + strings.Repeat("a", 500_000), extractor.Options{PageURL: pageURL}, "nested too deeply"},
 	}
 	for _, test := range tests {
 		t.Run(test.name, func(t *testing.T) {

@@ -13,9 +13,9 @@ import (
 )
 
 const (
-	maxTagCount = 20
-	// maxTagLength drops the headlines and search phrases that some sites put among their keywords.
-	maxTagLength = 50
+	maxKeywordCount = 20
+	// maxKeywordLength drops the headlines and search phrases that some sites put among their keywords.
+	maxKeywordLength = 50
 )
 
 // listTags uses the most specific source that the page has; the keywords element is often site-wide.
@@ -36,7 +36,7 @@ func selectTags(keywords []string) []string {
 	for _, keyword := range keywords {
 		tag := strings.TrimLeft(keyword, "# ")
 		isRepeated := slices.ContainsFunc(tags, func(other string) bool { return strings.EqualFold(tag, other) })
-		if tag != "" && !isRepeated && utf8.RuneCountInString(tag) <= maxTagLength && len(tags) < maxTagCount {
+		if tag != "" && !isRepeated && utf8.RuneCountInString(tag) <= maxKeywordLength && len(tags) < maxKeywordCount {
 			tags = append(tags, tag)
 		}
 	}
@@ -59,7 +59,7 @@ func listTagLinkTexts(root *html.Node) []string {
 		for _, link := range findOutermost(node, func(node *html.Node) bool { return node.DataAtom == atom.A }) {
 			texts = append(texts, htmlnode.GetText(link))
 		}
-		if len(texts) > 0 && len(texts) <= maxTagCount {
+		if len(texts) > 0 && len(texts) <= maxKeywordCount {
 			return texts
 		}
 	}

@@ -9,7 +9,6 @@ import (
 	"golang.org/x/net/html/atom"
 
 	"hortai/server/internal/htmlnode"
-	"hortai/server/internal/plaintext"
 )
 
 const (
@@ -31,11 +30,24 @@ func HasBoilerplateName(nameWords string) bool {
 
 // isBoilerplateBox spares a link within a sentence, and a wrapper of the whole text such as class="post has-share-bar".
 func isBoilerplateBox(node *html.Node, nameWords string) bool {
-	return HasBoilerplateName(nameWords) && !htmlnode.IsInSentence(node) && countCharacters(node) <= maxBoxLength
+	return HasBoilerplateName(nameWords) && !htmlnode.IsInSentence(node) && hasShortText(node, maxBoxLength)
 }
 
-func countCharacters(node *html.Node) int {
-	return utf8.RuneCountInString(plaintext.CollapseWhitespace(htmlnode.GetText(node)))
+// hasShortText reports whether node holds at most maxLength characters. It stops at the limit,
+// since it runs for each of a text's nested wrappers.
+func hasShortText(node *html.Node, maxLength int) bool {
+	length := 0
+	for descendant := range node.Descendants() {
+		if descendant.Type != html.TextNode {
+			continue
+		}
+		text := strings.TrimSpace(descendant.Data)
+		if isLongerThan(text, maxLength-length) {
+			return false
+		}
+		length += utf8.RuneCountInString(text)
+	}
+	return true
 }
 
 func removeBoilerplate(blocks []block) []block {
@@ -45,6 +57,10 @@ func removeBoilerplate(blocks []block) []block {
 		if current.element == atom.Table || current.element == atom.Figure {
 			kept = append(kept, current)
 			continue
+		}
+		if current.element != atom.Li {
+			// A one-word list item such as "advertising" is content.
+			current.lines = slices.DeleteFunc(current.lines, func(spans line) bool { return isInterfaceLabel(spans.getText()) })
 		}
 		endsWithLabel := len(current.lines) > 0 && isRelatedLabel(current.lines[len(current.lines)-1].getText())
 		current.lines = removeBoilerplateLines(current.lines)
@@ -81,7 +97,7 @@ func countTeasers(blocks []block) int {
 func isHeadlineList(lines []line) bool {
 	return !slices.ContainsFunc(lines, func(spans line) bool {
 		text := spans.getText()
-		return isLongerThan(text, maxHeadlineLength) || strings.HasSuffix(text, ".") || strings.HasSuffix(text, ":")
+		return isLongerThan(text, maxHeadlineLength) || strings.HasSuffix(strings.TrimRight(text, `"»”)`), ".") || strings.HasSuffix(text, ":")
 	})
 }
 
@@ -94,7 +110,7 @@ func removeBoilerplateLines(lines []line) []line {
 		}
 		text := spans.getText()
 		isAfterLabel = isRelatedLabel(text)
-		if isAfterLabel || isInterfaceLabel(text) {
+		if isAfterLabel {
 			continue
 		}
 		if spans = removeNotice(spans, text); len(spans) > 0 {

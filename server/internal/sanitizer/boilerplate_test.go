@@ -43,6 +43,7 @@ func TestParseFragmentRemovesBoilerplate(t *testing.T) {
 func TestParseFragmentRemovesOnlyTheBoilerplatePartOfAParagraph(t *testing.T) {
 	runConversionTests(t, []conversionTest{
 		{"last sentence", `<p>Міст закрили. <b>Читайте також:</b> <a href="/a">Пором</a></p>`, before},
+		{"label whose links are gone", `<p>Related:</p><p>He said: "It is closed."</p>`, `<p>He said: "It is closed."</p>`},
 		{"middle lines", `<p>Один.<br>Читайте також:<br><a href="/a">Пором</a><br>Два.</p>`, "<p>Один.<br>Два.</p>"},
 	})
 }
@@ -59,6 +60,7 @@ func TestParseFragmentKeepsEditorialText(t *testing.T) {
 		"sentence starting as a verb": `<p>Support for local journalism has fallen.</p>`,
 		"sentence starting as label":  `<p>More than 40 people came.</p><p>Related work starts in May.</p>`,
 		"sentence about a post":       `<p>The post office reopened.</p>`,
+		"list item like a label":      `<ul><li>оренда;</li><li>реклама.</li></ul>`,
 		"long passage":                "<p>Читайте також" + strings.Repeat(" довге", 80) + ".</p>",
 	}
 	var tests []conversionTest

@@ -139,7 +139,7 @@ func ParseNoscriptImages(noscript *html.Node) []*html.Node {
 // isFigure also recognizes a div that is named for the image it holds beside a short text.
 func isFigure(node *html.Node, nameWords string) bool {
 	return node.DataAtom == atom.Figure || (node.DataAtom == atom.Div && containsAny(nameWords, figureNames) &&
-		htmlnode.FindDescendant(node, atom.Img) != nil && countCharacters(node) <= maxUnmarkedCaptionLength)
+		hasShortText(node, maxUnmarkedCaptionLength) && htmlnode.FindDescendant(node, atom.Img) != nil)
 }
 
 // convertFigure treats all text beside an image as its caption, wherever in the figure it stands.
@@ -188,8 +188,7 @@ func IsCaption(node *html.Node) bool {
 
 func isCaption(node *html.Node, nameWords string) bool {
 	return (node.DataAtom == atom.Figcaption || containsAny(nameWords, captionNames)) &&
-		node.DataAtom != atom.Img && htmlnode.FindDescendant(node, atom.Img) == nil &&
-		countCharacters(node) <= maxCaptionLength
+		node.DataAtom != atom.Img && hasShortText(node, maxCaptionLength) && htmlnode.FindDescendant(node, atom.Img) == nil
 }
 
 // convertCaption attaches a caption to the preceding image. Without an image it describes nothing and is dropped.

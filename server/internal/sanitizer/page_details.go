@@ -3,21 +3,29 @@ package sanitizer
 import (
 	"regexp"
 	"slices"
-	"unicode/utf8"
+	"strings"
 
 	"golang.org/x/net/html/atom"
 
 	"hortai/server/internal/plaintext"
 )
 
-// maxDetailLength is the longest line that can be a byline, a date or a counter.
-const maxDetailLength = 100
+const (
+	// maxDetailLength is the longest line that can be a byline, a date or a counter.
+	maxDetailLength = 100
+	maxTagWordCount = 3
+)
 
 var (
-	// detailPattern matches a time, a date, a byline, a reading time or a list of tags.
-	detailPattern = regexp.MustCompile(`(?i)\d:\d\d|\b20\d\d\b|^\d+$|^https?://|` +
-		`^(by|written by|posted|published|updated|last updated|tags|topics|filed under|автор|авторка|автори|авторы|текст|` +
-		`теги|теми|темы|мітки|опубліковано|опубликовано|оновлено|обновлено)[\s:]|\d+ (min|хв|мин)`)
+	detailPattern = regexp.MustCompile(`(?i)` + strings.Join([]string{
+		// A date with a time. A time alone may be a line of a schedule.
+		`\b20\d\d\b.{0,10}\d:\d\d|\d:\d\d.{0,35}\b20\d\d\b`,
+		// A line that is only a date, a counter, an address or a reading time.
+		`^(\pL+,? )?(\d{1,2}[ ./](\pL+,?|\d\d)[ ./]|\pL+\.? \d{1,2}, )20\d\d$|^\d+$|^https?://\S+$|^\d+ (min read|хв читання|мин чтения)`,
+		// A label.
+		`^(by|written by|posted|published|updated|last updated|filed under|автор|авторка|автори|авторы|опубліковано|опубликовано|оновлено|обновлено)[\s:]`,
+		`^(tags|topics|текст|теги|теми|темы|мітки):`,
+	}, "|"))
 	// sourcePattern matches the label of a citation.
 	sourcePattern = regexp.MustCompile(`(?i)^(джерел|источник|source|за матеріалами|по материалам)`)
 )
@@ -35,7 +43,7 @@ func (body Body) TrimPageDetails() Body {
 // trimLeadingDetails removes the details among the blocks before the first running text.
 func trimLeadingDetails(blocks []block) []block {
 	textIndex := slices.IndexFunc(blocks, func(current block) bool {
-		return !current.isHeading() && utf8.RuneCountInString(current.getText()) > maxDetailLength
+		return !current.isHeading() && isLongerThan(current.getText(), maxDetailLength)
 	})
 	if textIndex < 0 {
 		return blocks
@@ -51,5 +59,12 @@ func isPageDetail(current block) bool {
 	if sourcePattern.MatchString(text) || plaintext.EndsWithPunctuation(text) {
 		return false
 	}
-	return current.getLinkRatio() >= minTeaserLinkRatio || (utf8.RuneCountInString(text) <= maxDetailLength && detailPattern.MatchString(text))
+	return isTagList(current) || (!isLongerThan(text, maxDetailLength) && detailPattern.MatchString(text))
+}
+
+// isTagList reports whether a block is only links with short names, as tags and sections are.
+func isTagList(current block) bool {
+	return current.getLinkRatio() >= minTeaserLinkRatio && !slices.ContainsFunc(slices.Concat(collectLines(current)...), func(link span) bool {
+		return len(strings.Fields(link.text)) > maxTagWordCount
+	})
 }

@@ -117,6 +117,13 @@ func TestParseFragmentConvertsEmbedsToLinks(t *testing.T) {
 	})
 }
 
+func TestParseFragmentGivesNoBodyPastItsLimits(t *testing.T) {
+	runConversionTests(t, []conversionTest{
+		{"too many tags", strings.Repeat("<p>a", 50_001), ""},
+		{"too much nesting", strings.Repeat("<div>", 1000) + "a", ""},
+	})
+}
+
 func TestRemoveRepeats(t *testing.T) {
 	const text = "<p>Один.</p><p>Два.</p><p>Три.</p>"
 	tests := []conversionTest{

@@ -136,7 +136,7 @@ func (c *converter) convertRows(table *html.Node) (rows []block, isData bool) {
 		}
 	}
 	for index, row := range rows {
-		rows[index].children = append(row.children, slices.Repeat([]block{{element: atom.Td}}, columnCount-len(row.children))...)
+		rows[index].children = slices.Concat(row.children, slices.Repeat([]block{{element: atom.Td}}, columnCount-len(row.children)))
 	}
 	return rows, len(rows) > 1 && columnCount > 1
 }
