@@ -51,7 +51,7 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
-    files: ['{src,dev,plugins,scripts}/**/*.{ts,tsx}'],
+    files: ['{src,bench,dev,plugins,scripts}/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },

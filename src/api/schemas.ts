@@ -20,7 +20,11 @@ export const articleSchema = articles.element.omit({ fetchedAt: true });
 
 export const cardSchema = articleSchema.omit({ bodyHtml: true, bodyStatus: true });
 
+/** The sync state orders cursors, so it depends on their `<publishedAt>_<id>` form. */
+export const positionSchema = z.string().regex(/^\d{4}-[\d-]{5}T[\d:.]{12}Z_/);
+
 export const articlePageSchema = ListArticlesResponse.extend({
+  nextBefore: positionSchema.nullable(),
   articles: createLenientArray(
     articleSchema.refine((article) => isDate(article.publishedAt) && isDate(article.updatedAt)),
   ),

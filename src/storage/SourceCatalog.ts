@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { VersionedSources } from '@/api/ApiClient';
 import { sourcesSchema } from '@/api/schemas';
 import { INITIAL_SOURCES } from '@/domain/initialSources';
+import type { DictionaryTag } from '@/domain/sources';
 import { TagDictionary } from '@/domain/tags';
 import type { KeyValueStore } from '@/platform/KeyValueStore';
 
@@ -11,7 +12,23 @@ import { decodeValue, encodeValue } from './codec';
 
 const KEY = 'sources';
 
-const storedSchema = z.object({ sources: sourcesSchema, etag: z.string().nullable() });
+function isDictionaryTag(tag: Partial<DictionaryTag> | null): boolean {
+  const texts = [tag?.key, tag?.labels?.uk, tag?.labels?.en, tag?.labels?.ru];
+  return (
+    Array.isArray(tag?.aliases) &&
+    texts.concat(tag.aliases).every((text) => typeof text === 'string')
+  );
+}
+
+/** An object schema for each of several hundred tags would take a quarter of the launch time. */
+const tagsSchema = z.custom<DictionaryTag[]>(
+  (tags) => Array.isArray(tags) && tags.every(isDictionaryTag),
+);
+
+const storedSchema = z.object({
+  sources: sourcesSchema.extend({ tags: tagsSchema }),
+  etag: z.string().nullable(),
+});
 
 export interface SourceCatalogState extends VersionedSources {
   dictionary: TagDictionary;

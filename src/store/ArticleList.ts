@@ -101,7 +101,9 @@ export class ArticleList {
     this.state.setState({ isPulling: true });
     await refresher.refreshNewest('manual');
     this.state.setState({ isPulling: false });
-    await this.restart();
+    const { items, failure } = this.state.getState();
+    const isCurrent = items.length > 0 && failure === null && this.countNew() === 0;
+    if (!isCurrent || this.source.kind === 'search') await this.restart();
   }
 
   private getQuery(): ArticleQuery {
@@ -169,9 +171,11 @@ export class ArticleList {
     const updatedItems = items.map((item) => {
       const card = saved.get(item.card.id);
       saved.delete(item.card.id);
-      return card ? { ...item, card } : item;
+      return card && card.updatedAt > item.card.updatedAt ? { ...item, card } : item;
     });
-    if (saved.size < event.cards.length) this.state.setState({ items: updatedItems });
+    if (updatedItems.some((item, index) => item !== items[index])) {
+      this.state.setState({ items: updatedItems });
+    }
 
     const query = this.getQuery();
     for (const card of saved.values()) {

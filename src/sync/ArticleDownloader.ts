@@ -46,14 +46,16 @@ export class ArticleDownloader {
     const { api, cache, clock } = this.dependencies;
     return this.queue.run(async () => {
       this.rangePageSize = MIN_PAGE_SIZE;
-      const since = cache.getSyncState().cursor ?? undefined;
+      const { cursor } = cache.getSyncState();
+      const params = { since: cursor ?? undefined, limit: MIN_PAGE_SIZE };
       // Sources are stored first, because they decide which of the articles a list shows.
       const [page] = await Promise.all([
-        this.measurePage(() => api.listArticles({ since, limit: MIN_PAGE_SIZE }, signal)),
+        this.measurePage(() => api.listArticles(params, signal)),
         this.downloadSources(signal),
       ]);
       await this.saveArticles(page.articles, signal, {
-        apply: (sync) => applyNewestPage(sync, page),
+        // If Clear cache has reset the cursor meanwhile, this page says nothing about what is missing.
+        apply: (sync) => (sync.cursor === cursor ? applyNewestPage(sync, page) : sync),
         refreshedAtMs: clock.now(),
       });
     });

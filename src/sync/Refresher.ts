@@ -77,11 +77,13 @@ export class Refresher {
   /** Resolves when the running refresh, if any, has stopped. */
   async cancel(): Promise<void> {
     this.run?.controller.abort();
+    if (!this.run) this.state.setState({ lastOutcome: 'cancelled' });
     await Promise.all([this.outcome, this.dependencies.imageDownloader.cancel()]);
   }
 
   private async execute(run: RefreshRun): Promise<RefreshOutcome> {
-    const { maintenance, imageDownloader } = this.dependencies;
+    const { cache, maintenance, imageDownloader } = this.dependencies;
+    const initialByteCount = cache.getByteCount();
     const { signal } = run.controller;
     let outcome: RefreshOutcome = 'succeeded';
     try {
@@ -97,7 +99,9 @@ export class Refresher {
     if (this.run === run) this.run = null;
     this.state.setState({ isRefreshing: this.run !== null, lastOutcome: outcome });
     for (const resolve of run.newestPageCallbacks) resolve();
-    if (outcome === 'failed') await maintenance.enforceLimits().catch(logError);
+    if (outcome === 'failed' && cache.getByteCount() > initialByteCount) {
+      await maintenance.enforceLimits().catch(logError);
+    }
     if (outcome === 'succeeded' && !signal.aborted) void imageDownloader.saveAhead();
     return outcome;
   }

@@ -7,21 +7,28 @@ import { getPosition, getPositionTime, isAfter, type Position } from '@/domain/p
 import { applyEviction, reopenRange, type SyncState } from '@/domain/syncState';
 import type { Timestamp } from '@/domain/time';
 import type { KeyValueStore } from '@/platform/KeyValueStore';
-import { groupBy, isPresent, sumBy } from '@/utils/collections';
+import { isPresent, splitIntoChunks, sumBy } from '@/utils/collections';
 import { Emitter } from '@/utils/Emitter';
 import { logError } from '@/utils/logError';
 import { TaskQueue } from '@/utils/TaskQueue';
 
 import { decodeValue, dropOversizedBody, encodeValue } from '../codec';
-import { cacheStateSchema, EMPTY_CACHE_STATE, mergeSummaries, type CacheState } from './cacheState';
+import {
+  cacheStateSchema,
+  EMPTY_CACHE_STATE,
+  mergeSummaries,
+  type CacheState,
+  type SegmentSummary,
+} from './cacheState';
 import { CACHE_STATE_KEY } from './keys';
 import {
+  compileQuery,
   decodeIndex,
   decodeRow,
   getSegment,
   getSegmentEnd,
   getSegmentStart,
-  searchIndex,
+  groupBySegment,
   type IndexEntry,
   type IndexRow,
   type SegmentIndex,
@@ -88,11 +95,19 @@ export class ArticleCache {
     });
   }
 
+  /** Reads every index (about 100 bytes an article), so that no later query waits for storage. */
+  async preloadIndexes(): Promise<void> {
+    for (const batch of splitIntoChunks(this.listSegments(), MAX_INDEX_BATCH_SIZE)) {
+      await this.queue.run(() => this.detectDamage(batch));
+    }
+  }
+
   countArticles(query: ArticleQuery): Promise<number> {
     return this.queue.run(async () => {
+      const searchIndex = compileQuery(query);
       let count = 0;
       await this.visitIndexes(this.listSegments(), (index) => {
-        count += searchIndex(index, query).length;
+        count += searchIndex(index).length;
         return true;
       });
       return count;
@@ -107,31 +122,32 @@ export class ArticleCache {
     });
   }
 
-  saveArticles(articles: readonly Article[], update?: SyncUpdate): Promise<void> {
+  /** Stores the articles that are new, later than the stored version, or damaged. */
+  saveArticles(incoming: readonly Article[], update?: SyncUpdate): Promise<void> {
     return this.queue.run(async () => {
-      const bySegment = groupBy(articles, ({ publishedAt }) => getSegment(publishedAt));
-      await this.detectDamage([...bySegment.keys()]);
+      await this.detectDamage(incoming.map(({ publishedAt }) => getSegment(publishedAt)));
       await this.reconcileIfNeeded();
-      const cards: ArticleCard[] = [];
-      let { segments } = this.state.getState();
-      for (const [segment, incoming] of bySegment) {
+      const { articles, storedIds } = await this.mergeWithStored(incoming);
+      const summaries: SegmentSummary[] = [];
+      for (const [segment, group] of groupBySegment(articles)) {
         const entries = await this.segments.readEntries(segment);
-        const changed = await this.selectChanged(incoming, entries);
+        const versions = new Map(entries.map(({ id, updatedAt }) => [id, updatedAt]));
+        const changed = group.filter(
+          ({ id, updatedAt }) => !storedIds.has(id) || versions.get(id) !== updatedAt,
+        );
         if (changed.length === 0) continue;
-        if (cards.length === 0) await this.commit({ needsReconciliation: true });
-        const summary = await this.segments.writeArticles(segment, entries, changed);
-        segments = mergeSummaries(segments, [summary]);
-        cards.push(...changed.map(toCard));
+        if (summaries.length === 0) await this.commit({ needsReconciliation: true });
+        summaries.push(await this.segments.writeArticles(segment, entries, changed));
       }
-      if (cards.length === 0 && !update) return;
-      const { sync, lastRefreshAtMs } = this.state.getState();
+      if (summaries.length === 0 && !update) return;
+      const { segments, sync, lastRefreshAtMs } = this.state.getState();
       await this.commit({
-        segments,
+        segments: mergeSummaries(segments, summaries),
         sync: update?.apply(sync) ?? sync,
         lastRefreshAtMs: update?.refreshedAtMs ?? lastRefreshAtMs,
         needsReconciliation: false,
       });
-      this.events.emit({ type: 'saved', cards });
+      this.events.emit({ type: 'saved', cards: articles.map(toCard) });
     });
   }
 
@@ -218,9 +234,10 @@ export class ArticleCache {
   ): Promise<IndexRow[]> {
     const firstSegment = after === null ? Infinity : getSegment(getPositionTime(after));
     const segments = this.listSegments().filter((segment) => segment <= firstSegment);
+    const searchIndex = compileQuery(query);
     const rows: IndexRow[] = [];
     await this.visitIndexes(segments, (index) =>
-      searchIndex(index, query).every((encodedRow) => {
+      searchIndex(index).every((encodedRow) => {
         const row = decodeRow(encodedRow);
         if (after === null || isAfter(getPosition(row), after)) rows.push(row);
         return rows.length < limit;
@@ -229,23 +246,28 @@ export class ArticleCache {
     return rows;
   }
 
-  /** Returns the merged version of each article that is new, later than stored, or damaged. */
-  private async selectChanged(incoming: Article[], entries: IndexEntry[]): Promise<Article[]> {
-    const indexedVersions = new Map(entries.map(({ id, updatedAt }) => [id, updatedAt]));
-    const indexedIds = incoming.map(({ id }) => id).filter((id) => indexedVersions.has(id));
-    const storedArticles = (await this.segments.readArticles(indexedIds)).filter(isPresent);
-    const storedById = new Map(storedArticles.map((article) => [article.id, article]));
-    return incoming.flatMap((article) => {
-      const stored = storedById.get(article.id);
-      if (stored && article.updatedAt <= (indexedVersions.get(article.id) ?? '')) return [];
-      return dropOversizedBody(mergeVersions(stored, article));
-    });
+  /** Also removes a stored version from its segment if the server has changed `publishedAt`. */
+  private async mergeWithStored(
+    incoming: readonly Article[],
+  ): Promise<{ articles: Article[]; storedIds: Set<string> }> {
+    const stored = await this.segments.readArticles(incoming.map(({ id }) => id));
+    const articles = incoming.map((article, offset) =>
+      dropOversizedBody(mergeVersions(stored[offset], article)),
+    );
+    const moved = stored.filter(
+      (old, offset) => old?.publishedAt !== articles[offset]?.publishedAt,
+    );
+    for (const [segment, group] of groupBySegment(moved.filter(isPresent))) {
+      await this.removeArticles(segment, group, (sync) => sync);
+    }
+    return { articles, storedIds: new Set(stored.filter(isPresent).map(({ id }) => id)) };
   }
 
   private async dropDamagedRows(rows: readonly IndexRow[]): Promise<void> {
-    for (const [segment, damaged] of groupBy(rows, (row) => getSegment(row.publishedAt))) {
-      const ids = damaged.map(({ id }) => id);
-      await this.removeArticles(segment, ids, (sync) => reopenRange(sync, getSegmentEnd(segment)));
+    for (const [segment, damaged] of groupBySegment(rows)) {
+      await this.removeArticles(segment, damaged, (sync) =>
+        reopenRange(sync, getSegmentEnd(segment)),
+      );
     }
   }
 
@@ -258,8 +280,7 @@ export class ArticleCache {
     const evicted = selectEvictions(candidates, target);
     const newest = evicted[evicted.length - 1];
     if (newest) {
-      const ids = evicted.map(({ id }) => id);
-      await this.removeArticles(segment, ids, (sync) => applyEviction(sync, newest.time));
+      await this.removeArticles(segment, evicted, (sync) => applyEviction(sync, newest.time));
     }
     return byteCount - this.getByteCount();
   }
@@ -267,9 +288,10 @@ export class ArticleCache {
   /** The range is reopened before the cards go, so an interruption cannot leave a hidden gap. */
   private async removeArticles(
     segment: number,
-    ids: readonly string[],
+    articles: readonly { id: string }[],
     reopen: (sync: SyncState) => SyncState,
   ): Promise<void> {
+    const ids = articles.map(({ id }) => id);
     const { sync, segments, needsReconciliation } = this.state.getState();
     await this.segments.removeArticleValues(ids);
     await this.commit({ sync: reopen(sync), needsReconciliation: true });

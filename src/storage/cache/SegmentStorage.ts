@@ -21,7 +21,7 @@ import {
   type SegmentIndex,
 } from './segmentIndex';
 
-const CARDS_PER_SHARD = 16;
+const CARDS_PER_SHARD = 10;
 const REMOVAL_BATCH_SIZE = 500;
 
 /** Cards by id. A card is validated when it is requested, not with its shard. */
@@ -61,7 +61,7 @@ export class SegmentStorage {
 
   /** Null stands for a missing or damaged index. */
   async readIndexes(segments: readonly number[]): Promise<(SegmentIndex | null)[]> {
-    const unread = segments.filter((segment) => !this.indexes.has(segment));
+    const unread = removeDuplicates(segments).filter((segment) => !this.indexes.has(segment));
     const values = unread.length > 0 ? await this.store.getMany(unread.map(getIndexKey)) : [];
     unread.forEach((segment, offset) => {
       this.indexes.set(segment, decodeValue(values[offset], segmentIndexSchema));

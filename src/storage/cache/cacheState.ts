@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
+import { positionSchema } from '@/api/schemas';
 import { INITIAL_SYNC_STATE } from '@/domain/syncState';
-
-const positionSchema = z.string().regex(/^\d{4}-[\d-]{5}T[\d:.]{12}Z_/);
 
 /** The root value of the cache. Writing it commits a change of the other values. */
 export const cacheStateSchema = z.object({
