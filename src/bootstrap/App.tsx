@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { ToastProvider } from '@/components/ui/ToastProvider';
+import { CurrentTimeProvider } from '@/hooks/useCurrentTime';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSetting, useThemeId } from '@/hooks/useSettings';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -24,7 +25,9 @@ export function App(): ReactElement {
       >
         <ToastProvider>
           <EventToasts />
-          <RootNavigator />
+          <CurrentTimeProvider>
+            <RootNavigator />
+          </CurrentTimeProvider>
         </ToastProvider>
       </ErrorBoundary>
     </AppFrame>

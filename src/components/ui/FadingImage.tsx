@@ -1,0 +1,30 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { OptionalImage } from '@/hooks/useOptionalImage';
+
+const FADE_DURATION_MS = 200;
+
+interface FadingImageProps {
+  image: OptionalImage;
+  contentFit?: ImageContentFit;
+}
+
+/** A decorative image that fills its parent. */
+export function FadingImage({ image, contentFit = 'cover' }: FadingImageProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Image
+      source={image.uri}
+      recyclingKey={image.url}
+      alt=""
+      accessible={false}
+      contentFit={contentFit}
+      transition={isMotionReduced ? 0 : FADE_DURATION_MS}
+      onError={image.onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
