@@ -25,7 +25,7 @@ type Config struct {
 	ListenAddress          string     `env:"LISTEN_ADDRESS" envDefault:":8080"`
 	TrustedProxies         []string   `env:"TRUSTED_PROXIES"`
 	CatalogDirectory       string     `env:"CATALOG_DIRECTORY"`
-	ResponseCacheMegabytes uint16     `env:"RESPONSE_CACHE_MB" envDefault:"16"`
+	ResponseCacheMegabytes uint16     `env:"RESPONSE_CACHE_MB" envDefault:"8"`
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	MediaDirectory         string     `env:"MEDIA_DIRECTORY" envDefault:"data/media"`
 	S3                     S3

@@ -71,6 +71,14 @@ func TestArticleWithoutBodyImageOrTagsHasNullsAndAnEmptyList(t *testing.T) {
 	assert.Subset(t, actual, map[string]any{"bodyHtml": nil, "imageUrl": nil, "thumbnailUrl": nil, "tags": []any{}, "isExpandedCandidate": false})
 }
 
+func TestEveryCharacterSurvivesJSONEncoding(t *testing.T) {
+	const title = "\"Лапки\" \\ <b> & \t\n\x01\x7f\u2028 😀"
+	f := newFixture(t)
+	storetest.SaveArticles(t, f.database, storetest.BuildArticle("a", func(article *store.Article) { article.Title = title }))
+
+	assert.Equal(t, title, f.listArticles("").Articles[0]["title"])
+}
+
 func TestDefaultPageHas100Articles(t *testing.T) {
 	f := newFixture(t)
 	var articles []store.Article

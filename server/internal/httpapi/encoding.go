@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"bytes"
-	"encoding/json"
 	"fmt"
 	"net/http"
 	"strconv"
@@ -10,6 +9,7 @@ import (
 	"sync"
 	"time"
 
+	sonic "github.com/bytedance/sonic/encoder"
 	"github.com/cespare/xxhash/v2"
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzip"
@@ -18,7 +18,8 @@ import (
 const (
 	jsonCacheControl = "public, max-age=5"
 	timestampLayout  = "2006-01-02T15:04:05.000Z"
-	gzipLevel        = 4
+	// Compression is most of a page's processor time. Level 5 takes twice as long for a tenth fewer bytes.
+	gzipLevel = 2
 )
 
 // encodedResponse is a JSON body in its transfer form, so that a cached one is not compressed again.
@@ -30,7 +31,7 @@ type encodedResponse struct {
 
 // responseEncoder holds the buffers and compression tables that are too large to allocate per response.
 type responseEncoder struct {
-	plain      bytes.Buffer
+	plain      []byte
 	compressed bytes.Buffer
 	gzipWriter *gzip.Writer
 }
@@ -45,14 +46,13 @@ func encodeResponse(value any, useGzip bool) (encodedResponse, error) {
 	encoder := responseEncoders.Get().(*responseEncoder)
 	defer responseEncoders.Put(encoder)
 
-	encoder.plain.Reset()
-	jsonEncoder := json.NewEncoder(&encoder.plain)
-	// Escaping would turn each angle bracket of bodyHtml into six bytes.
-	jsonEncoder.SetEscapeHTML(false)
-	if err := jsonEncoder.Encode(value); err != nil {
+	encoder.plain = encoder.plain[:0]
+	// encoding/json decodes each Cyrillic character to validate it, which PostgreSQL has done already.
+	// sonic copies strings instead, and leaves the angle brackets of bodyHtml unescaped.
+	if err := sonic.EncodeInto(&encoder.plain, value, 0); err != nil {
 		return encodedResponse{}, fmt.Errorf("encode JSON: %w", err)
 	}
-	body := encoder.plain.Bytes()
+	body := encoder.plain
 	// The tag is weak because the plain and the gzipped form share it.
 	etag := fmt.Sprintf(`W/"%016x"`, xxhash.Sum64(body))
 

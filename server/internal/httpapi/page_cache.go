@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"runtime"
 	"time"
 
 	"github.com/maypok86/otter/v2"
@@ -10,6 +9,8 @@ import (
 )
 
 const (
+	// buildSlotCount bounds memory, at about 4 MB a build, and leaves database connections for other work.
+	buildSlotCount = 6
 	// pageLifetime frees the pages of past clock values, which no request can ask for again.
 	pageLifetime = time.Minute
 	// entryOverheadBytes keeps many tiny pages from using more memory than their weight.
@@ -35,8 +36,7 @@ type pageCache struct {
 }
 
 func newPageCache(maxBytes uint64) *pageCache {
-	// A build takes about 3 MB, and is limited by the processors apart from its wait for the database.
-	cache := &pageCache{buildSlots: semaphore.NewWeighted(int64(2 * runtime.GOMAXPROCS(0)))}
+	cache := &pageCache{buildSlots: semaphore.NewWeighted(buildSlotCount)}
 	if maxBytes > 0 {
 		cache.entries = otter.Must(&otter.Options[pageKey, encodedResponse]{
 			MaximumWeight: maxBytes,
