@@ -69,6 +69,9 @@ export class ArticleList {
     const { cache, queries, connectivity, articles } = this.dependencies;
     const subscriptions = [
       cache.events.subscribe((event) => this.handleCacheEvent(event)),
+      cache.state.subscribe((state, previous) => {
+        if (previous.sync.cursor === null && state.sync.cursor !== null) this.handleFirstCursor();
+      }),
       queries.subscribeToChoices(this.source, () => {
         this.knownForms.clear();
         void this.restart();
@@ -205,6 +208,13 @@ export class ArticleList {
     }
     this.state.setState({ newCount, hasMore: hasMore || hasOlderArrivals });
     if (hasOlderArrivals && (!hasMore || items.length < PAGE_SIZE)) void this.loadMore();
+  }
+
+  /** Paging to the server becomes possible, even if the first page has nothing for this list. */
+  private handleFirstCursor(): void {
+    if (this.source.kind === 'search') return;
+    if (this.state.getState().items.length === 0) void this.restart();
+    else this.state.setState({ hasMore: true });
   }
 
   private handleReconnection(): void {

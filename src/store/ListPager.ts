@@ -55,11 +55,6 @@ export class ListPager {
     if (contiguous.length === PAGE_SIZE) return toCachePage(cards, after, null);
     if (connectivity.isOffline()) return toCachePage(cards, after, 'offline');
     if (after !== null && this.isInGap(after)) return this.loadServerPage(query, after, false);
-    if (after === null && contiguous.length === 0 && cards.length > 0) {
-      // The cache is shown at once; articles that the server adds to it are announced as new.
-      void this.loadServerPage(query, gapStart, false).catch(() => undefined);
-      return { ...toCachePage(cards, after, null), hasMore: true };
-    }
     return { cards: contiguous, end: gapStart, hasMore: true, failure: null };
   }
 

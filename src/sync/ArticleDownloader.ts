@@ -1,7 +1,7 @@
 import { MAX_PAGE_SIZE, type ApiClient, type ArticlePage } from '@/api/ApiClient';
 import { ApiError } from '@/api/ApiError';
 import type { Article } from '@/domain/article';
-import type { Position } from '@/domain/position';
+import { isAfter, type Position } from '@/domain/position';
 import { isUnfiltered, type ServerFilter } from '@/domain/serverFilter';
 import { applyNewestPage, applyRangePage, getNextRange } from '@/domain/syncState';
 import type { Clock } from '@/platform/Clock';
@@ -69,6 +69,9 @@ export class ArticleDownloader {
       if (!range) return;
       const params = { ...range, since: range.since ?? undefined, limit: this.rangePageSize };
       const page = await this.measurePage(() => api.listArticles(params, signal));
+      if (page.nextBefore !== null && !isAfter(page.nextBefore, range.before)) {
+        throw new ApiError('invalidResponse', `nextBefore does not advance from ${range.before}`);
+      }
       await this.saveArticles(page.articles, signal, {
         apply: (sync) => applyRangePage(sync, range, page),
       });
@@ -94,14 +97,11 @@ export class ArticleDownloader {
   }
 
   async downloadSearchPage(filter: ServerFilter, before: Position | null): Promise<ArticlePage> {
-    const { api, cache } = this.dependencies;
+    const { api } = this.dependencies;
     const { signal } = this.listController;
     const params = { ...filter, before: before ?? undefined, limit: LIST_PAGE_SIZE };
     const page = await api.listArticles(params, signal);
-    // After Clear cache, the cache stays empty until the next refresh.
-    if (cache.getSyncState().cursor !== null) {
-      await this.saveArticles(page.articles, signal).catch(logError);
-    }
+    await this.saveArticles(page.articles, signal).catch(logError);
     return page;
   }
 
@@ -149,6 +149,8 @@ export class ArticleDownloader {
     const { cache, bookmarks } = this.dependencies;
     // Bookmarks come first: once the cursor has advanced, this page is not downloaded again.
     await bookmarks.update(articles);
+    // After Clear cache, the cache stays empty until the next refresh.
+    if (!update && cache.getSyncState().cursor === null) return;
     await this.writeWithRetry(async () => {
       if (!signal.aborted) await cache.saveArticles(articles, update);
     });
