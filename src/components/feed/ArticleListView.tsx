@@ -49,6 +49,8 @@ export function ArticleListView({
   const [sheetCard, setSheetCard] = useState<ArticleCard | null>(null);
   const isShowingSaved = isOffline || (source.kind === 'search' && list.isFromCache);
   const hasBanner = isShowingSaved && (status === 'ready' || status === 'empty');
+  // A failed page is retried by the footer's button only, or every failure would start a request.
+  const canLoadMore = status === 'ready' && list.footer === 'idle';
 
   // Keys differ between generations, or FlashList would hold the old first row in view.
   const getRowKey = useCallback((row: FeedRow) => `${generation}:${row.key}`, [generation]);
@@ -97,7 +99,7 @@ export function ArticleListView({
             progressBackgroundColor={colors.surface}
           />
         }
-        onEndReached={list.loadMore}
+        onEndReached={canLoadMore ? list.loadMore : undefined}
         onEndReachedThreshold={END_THRESHOLD_SCREENS}
         onScroll={handleScroll}
         onCommitLayoutEffect={handleLayoutCommit}

@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageLoadEventData } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,10 +10,15 @@ const FADE_DURATION_MS = 200;
 interface FadingImageProps {
   image: OptionalImage;
   contentFit?: ImageContentFit;
+  onLoad?: (event: ImageLoadEventData) => void;
 }
 
 /** A decorative image that fills its parent. */
-export function FadingImage({ image, contentFit = 'cover' }: FadingImageProps): ReactElement {
+export function FadingImage({
+  image,
+  contentFit = 'cover',
+  onLoad,
+}: FadingImageProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Image
@@ -23,6 +28,7 @@ export function FadingImage({ image, contentFit = 'cover' }: FadingImageProps): 
       accessible={false}
       contentFit={contentFit}
       transition={isMotionReduced ? 0 : FADE_DURATION_MS}
+      onLoad={onLoad}
       onError={image.onError}
       style={StyleSheet.absoluteFill}
     />

@@ -1,0 +1,30 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { PublisherGridSkeleton } from './PublisherGrid';
+
+/** Replaces the grid until the list of publishers has been downloaded once. */
+export function MissingCatalogState(): ReactElement {
+  const { t } = useLingui();
+  const { refresher } = useRuntime();
+  const { isOffline, isRefreshing } = useSyncStatus();
+
+  if (isRefreshing) return <PublisherGridSkeleton />;
+  return (
+    <EmptyState
+      tone="warning"
+      icon={isOffline ? 'wifi-off' : 'alert-triangle'}
+      title={t`Couldn't load the publishers`}
+      description={
+        isOffline
+          ? t`You are offline. They will appear once you are connected.`
+          : t`The news service is not responding. Try again in a moment.`
+      }
+      action={{ label: t`Retry`, onPress: () => void refresher.refresh('manual') }}
+    />
+  );
+}
