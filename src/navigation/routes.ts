@@ -11,7 +11,7 @@ export type TabParamList = {
   Rubrics: undefined;
   PublishersTab: NavigatorScreenParams<PublishersStackParamList> | undefined;
   /** `tag` replaces the current search. */
-  Search: { tag: string } | undefined;
+  Search: { tag?: string } | undefined;
   Bookmarks: undefined;
 };
 

@@ -22,3 +22,8 @@ jest.mock(
 jest.mock('react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings', () => ({
   installUIRuntimeBindings() {},
 }));
+
+// On iOS the text view passes its text to native views as a prop, which text queries cannot find.
+jest.mock('@bsky.app/react-native-uitextview', () => ({
+  UITextView: require('react-native').Text,
+}));

@@ -1,0 +1,74 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import { Text } from '@/components/ui/Text';
+import { useShowToast } from '@/components/ui/ToastProvider';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useTheme } from '@/theme/ThemeContext';
+
+interface SearchActionProps {
+  icon: IconName;
+  label: string;
+  isPrimary?: boolean;
+  onPress: () => void;
+}
+
+function SearchAction({
+  icon,
+  label,
+  isPrimary = false,
+  onPress,
+}: SearchActionProps): ReactElement {
+  const { colors } = useTheme();
+  const tone = isPrimary ? 'onAccent' : 'accent';
+
+  return (
+    <ScalePressable
+      aria-label={label}
+      onPress={onPress}
+      containerStyle={{ flexGrow: 1, flexBasis: isPrimary ? 150 : 120 }}
+      className={clsx(
+        'min-h-12 grow flex-row items-center justify-center gap-2 rounded-control px-3 py-1.5',
+        isPrimary ? 'bg-accent' : 'bg-accent-muted',
+      )}
+    >
+      <Icon name={icon} size={16} color={colors[tone]} />
+      <Text size="small" weight="bold" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </ScalePressable>
+  );
+}
+
+/** The two ways to carry the searched tags over to My feed. */
+export function SearchActions({ tags }: { tags: string[] }): ReactElement {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const { filters } = useRuntime();
+  const showToast = useShowToast();
+
+  function showInMyFeed(): void {
+    filters.clearFilters();
+    for (const tag of tags) filters.activateTag(tag);
+    navigation.navigate('Tabs', { screen: 'MyFeed' });
+    // A search matches any of its tags, but active tags combine with AND.
+    if (tags.length > 1) showToast({ message: t`Showing news that has all of these tags` });
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <SearchAction
+        icon="filter"
+        label={t`Save as feed filter`}
+        isPrimary
+        onPress={() => navigation.navigate('FilterEditor', { includeTags: tags })}
+      />
+      <SearchAction icon="layout" label={t`Show in My feed`} onPress={showInMyFeed} />
+    </View>
+  );
+}
