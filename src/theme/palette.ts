@@ -39,6 +39,14 @@ export const ICON_TINTS = {
 
 export type IconTint = keyof typeof ICON_TINTS;
 
+/** The landscape on the sample cards of Feed settings. */
+export const SAMPLE_IMAGE_COLORS = {
+  sky: '#9FD0F7',
+  sun: '#FFF6D6',
+  farField: '#F5CE4F',
+  nearField: '#DFA520',
+} as const;
+
 export const FLOATING_SHADOW = '0 6px 18px rgba(0, 0, 0, 0.28)';
 
 /** Returns `hexColor` (#RRGGBB) at the opacity of an icon circle's background. */

@@ -22,6 +22,7 @@ interface TagInputProps {
   /** Receives a resolved tag that is not in `tags` and is within `MAX_TAG_LENGTH`. */
   onAddTag: (tag: string) => void;
   onRemoveTag: (tag: string) => void;
+  onFocus?: () => void;
 }
 
 /** A tag is added by a suggestion, the return key or a trailing comma. */
@@ -34,6 +35,7 @@ export function TagInput({
   onChangeText,
   onAddTag,
   onRemoveTag,
+  onFocus,
 }: TagInputProps): ReactElement {
   const { t } = useLingui();
   const { getLabel, resolveTag, suggestTags } = useTags();
@@ -42,8 +44,7 @@ export function TagInput({
   const suggestions = suggestTags(text, tags);
   // Outlets' own tags are not in the dictionary, so the typed text is offered too.
   const isTypedTagOffered = typedTag !== '' && ![...tags, ...suggestions].includes(typedTag);
-  const maxLength = MAX_TAG_LENGTH;
-  const errorMessage = isTooLong ? t`A tag can have at most ${maxLength} characters` : error;
+  const errorMessage = isTooLong ? t`A tag can have at most ${MAX_TAG_LENGTH} characters` : error;
 
   function addTag(tag: string): void {
     if (isTooLong) return;
@@ -93,6 +94,7 @@ export function TagInput({
         value={text}
         enterKeyHint="done"
         onChangeText={handleChangeText}
+        onFocus={onFocus}
         onSubmitEditing={() => addTag(typedTag)}
       />
       {errorMessage && <FieldError message={errorMessage} />}

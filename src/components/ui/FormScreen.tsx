@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
+import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from './Screen';
@@ -10,22 +11,30 @@ interface FormScreenProps extends PropsWithChildren {
   actions?: ReactNode;
   /** Stays visible under the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  scrollRef?: AnimatedRef<Animated.ScrollView>;
 }
 
 /** A pushed screen with a back button and one scrolling column. */
-export function FormScreen({ title, actions, footer, children }: FormScreenProps): ReactElement {
+export function FormScreen({
+  title,
+  actions,
+  footer,
+  scrollRef,
+  children,
+}: FormScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Screen>
         <StackHeader title={title} actions={actions} />
-        <ScrollView
+        <Animated.ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
         >
           <View className="w-full max-w-column gap-6 self-center px-4 pb-6 pt-3">{children}</View>
-        </ScrollView>
+        </Animated.ScrollView>
         {footer && (
           <View className="border-t border-border bg-surface" style={{ paddingBottom: bottom }}>
             <View className="w-full max-w-column self-center px-4 py-3">{footer}</View>

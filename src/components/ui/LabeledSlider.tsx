@@ -8,7 +8,13 @@ import { Text } from './Text';
 
 interface LabeledSliderProps extends Pick<
   SliderProps,
-  'value' | 'minimumValue' | 'maximumValue' | 'step' | 'onValueChange' | 'onSlidingComplete'
+  | 'value'
+  | 'minimumValue'
+  | 'maximumValue'
+  | 'step'
+  | 'onValueChange'
+  | 'onSlidingStart'
+  | 'onSlidingComplete'
 > {
   label: string;
   valueText: string;
