@@ -6,6 +6,7 @@ import (
 	"mime"
 	"regexp"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/mmcdole/gofeed"
 	"golang.org/x/net/html/charset"
@@ -14,11 +15,26 @@ import (
 	"golang.org/x/text/transform"
 )
 
-const utf8ByteOrderMark = "\ufeff"
+const (
+	utf8ByteOrderMark = "\ufeff"
+	// maxPreambleLength is how many bytes may precede a feed.
+	maxPreambleLength = 8 << 10
+)
+
+var feedStartPattern = regexp.MustCompile(`<(\?xml|rss|feed|rdf:RDF)[\s>]`)
 
 // forbiddenReferencePattern matches references to the control characters and noncharacters that XML 1.0 excludes.
 var forbiddenReferencePattern = regexp.MustCompile(
 	`&#(0*([0-8]|1[124-9]|2\d|3[01]|6553[45])|[xX]0*([0-8bBcCeEfF]|1[0-9a-fA-F]|[fF]{3}[eEfF]));`)
+
+// removePreamble removes what a CMS printed before its feed: a PHP warning, or the byte order marks of included files.
+func removePreamble(document []byte) []byte {
+	match := feedStartPattern.FindIndex(document[:min(len(document), maxPreambleLength)])
+	if match == nil || match[0] == 0 || gofeed.DetectFeedType(bytes.NewReader(document)) != gofeed.FeedTypeUnknown {
+		return document
+	}
+	return document[match[0]:]
+}
 
 // decodeDocument converts document to UTF-8 when a byte order mark or contentType gives its
 // charset. The result then starts with a byte order mark, which keeps gofeed from decoding it
@@ -49,7 +65,7 @@ func repairXML(document []byte) []byte {
 	var repaired []byte
 	copiedLength := 0
 	for index := 0; index+1 < len(document); index++ {
-		if document[index] == '<' && strings.IndexByte(" =-.$0123456789", document[index+1]) >= 0 {
+		if document[index] == '<' && !canStartMarkup(document[index+1]) {
 			repaired = append(append(repaired, document[copiedLength:index]...), "&lt;"...)
 			copiedLength = index + 1
 		}
@@ -58,6 +74,36 @@ func repairXML(document []byte) []byte {
 		return document
 	}
 	return append(repaired, document[copiedLength:]...)
+}
+
+// canStartMarkup is false for every non-ASCII byte: no feed format has such an element name, whereas text has «<Мавка>».
+func canStartMarkup(character byte) bool {
+	return character < utf8.RuneSelf && strings.IndexByte(" =-.$0123456789", character) < 0
+}
+
+// escapeTitles makes text of every "<" in a title element, as in "<Stalker 2> released", which
+// the XML decoder would read as a tag. Formatting tags are removed from the text later.
+func escapeTitles(document []byte) []byte {
+	var escaped []byte
+	copiedLength := 0
+	for offset := 0; ; {
+		_, rest, _ := bytes.Cut(document[offset:], []byte("<title>"))
+		title, _, isClosed := bytes.Cut(rest, []byte("</title>"))
+		if !isClosed {
+			break
+		}
+		start := len(document) - len(rest)
+		offset = start + len(title)
+		// A second start tag means that the first was text, inside another element.
+		if bytes.Contains(title, []byte("<")) && !bytes.Contains(title, []byte("<![CDATA[")) && !bytes.Contains(title, []byte("<title")) {
+			escaped = append(append(escaped, document[copiedLength:start]...), bytes.ReplaceAll(title, []byte("<"), []byte("&lt;"))...)
+			copiedLength = offset
+		}
+	}
+	if escaped == nil {
+		return document
+	}
+	return append(escaped, document[copiedLength:]...)
 }
 
 // removeFullTextNamespace makes gofeed return the inner markup of yandex:full-text. For an element

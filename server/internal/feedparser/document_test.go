@@ -63,3 +63,37 @@ func TestParseNamesTheCauseOfAFailure(t *testing.T) {
 		})
 	}
 }
+
+func TestParseIgnoresOutputBeforeTheFeed(t *testing.T) {
+	preamblesByName := map[string]string{
+		"white space":                 "\r\n  ",
+		"two byte order marks":        "\ufeff\ufeff",
+		"byte order mark after space": "\n\ufeff",
+		"PHP warning":                 "<br />\n<b>Warning</b>: Undefined variable $page in <b>feed.php</b><br />\n",
+	}
+	for name, preamble := range preamblesByName {
+		t.Run(name, func(t *testing.T) {
+			items := parseFeed(t, preamble+`<?xml version="1.0" encoding="UTF-8"?>`+buildFeed(titleXML+linkXML))
+
+			assert.Len(t, items, 1)
+		})
+	}
+}
+
+func TestParseKeepsUnescapedAngleBracketsInATitle(t *testing.T) {
+	for _, expected := range []string{"Фільм <Мавка> вийшов", "Гра <Stalker 2> вийшла", "Чому a<b"} {
+		t.Run(expected, func(t *testing.T) {
+			item := parseItem(t, "<title>"+expected+"</title>"+linkXML)
+
+			assert.Equal(t, expected, item.Title)
+		})
+	}
+}
+
+func TestParseKeepsACyrillicWordInUnescapedAngleBracketsInASummary(t *testing.T) {
+	const expected = "Фільм <Мавка> вийшов у прокат."
+
+	item := parseItem(t, titleXML+linkXML+"<description>"+expected+"</description>")
+
+	assert.Equal(t, expected, item.Summary)
+}

@@ -81,14 +81,14 @@ func parseDocument(document []byte, contentType string) (*gofeed.Feed, error) {
 	if len(bytes.TrimSpace(document)) == 0 {
 		return nil, errors.New("parse feed: the document is empty")
 	}
-	document, err := decodeDocument(document, contentType)
+	document, err := decodeDocument(removePreamble(document), contentType)
 	if err != nil {
 		return nil, err
 	}
 	parser := gofeed.NewParser()
 	// The scan would parse every body a second time, and it misses lazy images.
 	parser.RSSTranslator = &gofeed.DefaultRSSTranslator{DisableContentImageScan: true}
-	feed, err := parser.Parse(bytes.NewReader(removeFullTextNamespace(repairXML(document))))
+	feed, err := parser.Parse(bytes.NewReader(removeFullTextNamespace(repairXML(escapeTitles(document)))))
 	if err != nil {
 		return nil, fmt.Errorf("parse feed: %w", err)
 	}

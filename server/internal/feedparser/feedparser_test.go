@@ -152,6 +152,19 @@ func TestParseReadsDates(t *testing.T) {
 		{"no zone, day first", "01.11.2026 10:15", "2026-11-01T08:15:00Z"},
 		{"no zone, 12-hour clock", "November 1, 2026 3:04 PM", "2026-11-01T13:04:00Z"},
 		{"no time", "2026-11-01", "2026-10-31T22:00:00Z"},
+		{"no time, day first", "01.11.2026", "2026-10-31T22:00:00Z"},
+		{"time before the day", "10:15, 01.11.2026", "2026-11-01T08:15:00Z"},
+		{"offset of hours only", "2026-11-01 10:15:00 +02", "2026-11-01T08:15:00Z"},
+		{"UTC with hours", "Sun, 01 Nov 2026 10:15:00 UTC+3", "2026-11-01T07:15:00Z"},
+		{"two-digit year in MSK", "Sun, 01 Nov 26 10:15:00 MSK", "2026-11-01T07:15:00Z"},
+		{"zone name", "Thu, 01 Oct 2026 10:15:00 Europe/Kyiv", "2026-10-01T07:15:00Z"},
+		{"lower-case 12-hour clock", "November 1, 2026 12:30 am", "2026-10-31T22:30:00Z"},
+		{"Ukrainian month", "1 листопада 2026 року, 10:15", "2026-11-01T08:15:00Z"},
+		{"Ukrainian abbreviations", "Нд, 01 Лис 2026 10:15:00 +0000", "2026-11-01T10:15:00Z"},
+		{"Ukrainian month first", "Жовтень 1, 2026 10:15", "2026-10-01T07:15:00Z"},
+		{"Russian month", "9 мая 2026 г. в 10:15", "2026-05-09T07:15:00Z"},
+		{"Russian abbreviations", "Вс, 01 нояб. 2026 10:15:00 -0330", "2026-11-01T13:45:00Z"},
+		{"impossible day", "31 лютого 2026, 10:15", "2026-11-02T12:00:00Z"},
 		{"future", "Thu, 02 Nov 2062 10:00:00 +0200", "2026-11-02T12:00:00Z"},
 		{"Unix epoch", "Thu, 01 Jan 1970 03:00:00 +0300", "2026-11-02T12:00:00Z"},
 		{"unreadable", "щойно", "2026-11-02T12:00:00Z"},
@@ -168,6 +181,8 @@ func TestParseReadsDates(t *testing.T) {
 
 func TestParseFindsTheLeadImage(t *testing.T) {
 	tests := []struct{ name, elements, expectedPath string }{
+		{"poster of a video", `<media:content url="/clip.mp4" type="video/mp4"><media:thumbnail url="/a.jpg"/></media:content>`, "/a.jpg"},
+		{"image element with a url element", `<image><url>/a.jpg</url><title>Міст</title></image>`, "/a.jpg"},
 		{"enclosure with a wrong type", `<enclosure url="/a.jpg" type="audio/mpeg"/>`, "/a.jpg"},
 		{"enclosure without an extension", `<enclosure url="/photo?id=7" type="image/jpeg"/>`, "/photo?id=7"},
 		{"video labelled as an image", `<enclosure url="/a.mp4" type="image/jpeg"/>`, ""},

@@ -2,6 +2,7 @@ package feedparser
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -12,6 +13,8 @@ import (
 	"hortai/server/internal/plaintext"
 	"hortai/server/internal/weburl"
 )
+
+var urlElementPattern = regexp.MustCompile(`<url>([^<]+)</url>`)
 
 // findImageURL returns the lead image, or "" when the item has only placeholders or none.
 func (c itemConverter) findImageURL(source *gofeed.Item, itemContent content) string {
@@ -26,6 +29,10 @@ func (c itemConverter) findImageURL(source *gofeed.Item, itemContent content) st
 		references = append(references, source.Image.URL)
 	}
 	for _, value := range listElementValues(source, "image") {
+		// Some feeds give an item the structure of the channel's image.
+		if match := urlElementPattern.FindStringSubmatch(value); match != nil {
+			value = match[1]
+		}
 		if !strings.Contains(value, "<") && weburl.HasImageExtension(value) {
 			references = append(references, value)
 		}
@@ -44,8 +51,8 @@ func (c itemConverter) findImageURL(source *gofeed.Item, itemContent content) st
 // listMediaImages returns the URLs of the item's Media RSS elements of one name, widest first.
 func listMediaImages(source *gofeed.Item, elementName string) []string {
 	elements := slices.Clone(source.Extensions["media"][elementName])
-	for _, group := range source.Extensions["media"]["group"] {
-		elements = append(elements, group.Children[elementName]...)
+	for _, parent := range slices.Concat(source.Extensions["media"]["group"], source.Extensions["media"]["content"]) {
+		elements = append(elements, parent.Children[elementName]...)
 	}
 	slices.SortStableFunc(elements, func(first, second ext.Extension) int { return cmp.Compare(getWidth(second), getWidth(first)) })
 

@@ -30,6 +30,8 @@ var (
 	nonEditorialFrameParts = []string{
 		"doubleclick.", "googlesyndication.", "googletagmanager.", "adservice", "adsystem.", "mgid.", "/ads/", "//ads.", "banner",
 		"disqus.", "/plugins/like", "/plugins/page", "/plugins/share", "/plugins/comments", "/widgets/", "newsletter", "subscribe", "signup",
+		// WordPress previews a linked post in a frame, after a quote with the link itself.
+		"/embed/#?secret=", "embed=true#?secret=",
 	}
 )
 

@@ -13,9 +13,6 @@ import (
 	"hortai/server/internal/weburl"
 )
 
-// maxTagCount is far above any article and bounds the memory of the parsed tree.
-const maxTagCount = 50_000
-
 var (
 	// tagPattern matches markup but not a word in angle brackets, such as "<Reuters>".
 	tagPattern      = regexp.MustCompile(`(?i)<(/[a-z][a-z0-9]*\s*>|(p|br|hr|li|div)\s*/?>|[a-z][a-z0-9]*\s[^<>]*=|!--)`)
@@ -23,8 +20,8 @@ var (
 )
 
 // ParseFragment sanitizes a feed element, which may hold HTML, escaped HTML or plain text, and
-// removes its boilerplate. Relative URLs are resolved against articleURL. A fragment with
-// more than 50,000 tags, or nested deeper than the HTML parser allows, gives an empty body.
+// removes its boilerplate. Relative URLs are resolved against articleURL. A fragment that
+// htmlnode.CheckSize refuses, or one nested deeper than the HTML parser allows, gives an empty body.
 func ParseFragment(fragment string, articleURL *url.URL) Body {
 	converter := converter{baseURL: articleURL, newlineMode: newlineEndsParagraph}
 	if !containsTag(fragment) {
@@ -34,7 +31,7 @@ func ParseFragment(fragment string, articleURL *url.URL) Body {
 			return converter.buildBody()
 		}
 	}
-	if strings.Count(fragment, "<") > maxTagCount {
+	if htmlnode.CheckSize(fragment) != nil {
 		return Body{}
 	}
 	if blockTagPattern.MatchString(fragment) {

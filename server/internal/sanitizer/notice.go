@@ -16,7 +16,7 @@ const (
 	openingLength = 5
 )
 
-var noticeOpenings = collectOpenings(slices.Concat(noticePrefixes, appealVerbs, footerPrefixes, relatedLabels))
+var noticeOpenings = collectOpenings(slices.Concat(noticePrefixes, appealVerbs, appealLeadIns, footerPrefixes, relatedLabels))
 
 // removeNotice cuts a line at the first sentence that starts a "read also" link, an appeal or a footer.
 func removeNotice(spans line, text string) line {
@@ -74,19 +74,23 @@ func isNotice(spans line, text string, offset int) bool {
 		return false
 	}
 	sentence := normalizePhrase(text[offset:])
-	switch {
-	case hasAnyPrefix(sentence, noticePrefixes):
+	if hasAnyPrefix(sentence, noticePrefixes) || isAppeal(sentence) {
 		return true
-	case hasAnyPrefix(sentence, appealVerbs):
-		words := " " + strings.Map(replaceNonLetter, sentence) + " "
-		return containsAny(words, appealObjects) && !containsAny(words, editorialWords)
-	case hasAnyPrefix(sentence, footerPrefixes):
-		return containsAny(sentence, footerPhrases)
-	case hasAnyPrefix(sentence, relatedLabels):
+	}
+	if hasAnyPrefix(sentence, relatedLabels) {
 		_, tail := spans.splitAt(offset)
 		return isLabelledTeaser(sentence, tail)
 	}
-	return false
+	return hasAnyPrefix(sentence, footerPrefixes) && containsAny(sentence, footerPhrases)
+}
+
+func isAppeal(sentence string) bool {
+	words := " " + strings.Map(replaceNonLetter, sentence) + " "
+	if containsAny(words, editorialWords) {
+		return false
+	}
+	return (hasAnyPrefix(sentence, appealVerbs) && containsAny(words, appealObjects)) ||
+		(hasAnyPrefix(sentence, appealLeadIns) && lateAppealPattern.MatchString(sentence))
 }
 
 // isInsideQuotation protects reported speech: an official may well say "Follow us on Telegram".

@@ -24,6 +24,7 @@ var (
 		`^(\pL+,? )?(\d{1,2}[ ./](\pL+,?|\d\d)[ ./]|\pL+\.? \d{1,2}, )20\d\d$|^\d+$|^https?://\S+$|^\d+ (min read|хв читання|мин чтения)`,
 		// A label.
 		`^(by|written by|posted|published|updated|last updated|filed under|автор|авторка|автори|авторы|опубліковано|опубликовано|оновлено|обновлено)[\s:]`,
+		`^(кількість показів|кількість переглядів|переглядів|перегляди|количество показов|просмотров|просмотры|views|post views):? [\d ]+$`,
 		`^(tags|topics|текст|теги|теми|темы|мітки):`,
 	}, "|"))
 	// sourcePattern matches the label of a citation.

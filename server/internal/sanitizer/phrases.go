@@ -1,5 +1,7 @@
 package sanitizer
 
+import "regexp"
+
 // The vocabulary of boilerplate, in Ukrainian, Russian and English. Phrases are lower case, with
 // ASCII apostrophes. «Нагадаємо» and "Background" are absent on purpose: they introduce editorial text.
 var (
@@ -13,6 +15,8 @@ var (
 		"-comments-", "-comment-list-", "-comment-form-", "-disqus-",
 		"-share-", "-sharing-", "-sharedaddy-", "-addthis-", "-addtoany-", "-feedflare-", "-social-links-", "-social-icons-", "-social-buttons-",
 		"-breadcrumb", "-soc-",
+		// Drupal prints these fields of an article around its text.
+		"-field-name-title-", "-field-name-uid-", "-field-name-created-", "-field-name-field-tags-",
 	}
 
 	// relatedLabels introduce links to other articles. Alone on a line, they are removed with the
@@ -53,6 +57,8 @@ var (
 		"якщо ви помітили помилку", "якщо ви знайшли помилку", "помітили помилку", "знайшли помилку", "побачили помилку",
 		"если вы заметили ошибку", "если вы нашли ошибку", "заметили ошибку", "нашли ошибку",
 		"усі права захищен", "всі права захищен", "все права защищены", "all rights reserved", "copyright ©", "copyright 2", "©",
+		"використання матеріалів сайту", "використання будь-яких матеріалів", "при використанні матеріалів сайту", "передрук матеріалів",
+		"использование материалов сайта", "использование любых материалов", "при использовании материалов сайта", "перепечатка материалов",
 		"follow us", "like us on", "click here to", "click here for", "this material may not be published",
 		"your browser does not support", "please enable javascript", "ваш браузер не підтримує", "ваш браузер не поддерживает",
 	}
@@ -66,6 +72,13 @@ var (
 		"subscribe ", "sign up ", "follow ", "join ", "support ", "become a ", "please consider ", "please support ", "donate ", "get our ", "get the ",
 		"your support ",
 	}
+	// appealLeadIns start a sentence in which the appeal comes later, outside any quotation.
+	appealLeadIns = []string{
+		"також ", "щоб ", "аби ", "всі новини", "усі новини", "всі актуальні", "усі актуальні", "більше ", "ще більше ", "найважливіші ", "будьте ",
+		"также ", "чтобы ", "все новости", "больше ",
+	}
+	lateAppealPattern = regexp.MustCompile(`^[^"«“„]* ((підписуйте?с[ья]|підписуйся|підпишіться|подписывайтесь|подпишитесь) на наш|приєднуйтес[ья] до на[сш]|` +
+		`читайте (у|в|на) (нашому|нашем) (telegram|телеграм|viber|whatsapp|канал))`)
 	appealObjects = []string{
 		" telegram", " телеграм", " viber", " вайбер", " whatsapp", " facebook", " фейсбук", " instagram", " інстаграм", " инстаграм",
 		" youtube", " ютуб", " twitter", " tiktok", " google ", " patreon", " патреон",
