@@ -54,9 +54,9 @@ function parseServerArguments(): string[] {
 }
 
 function startMetro(apiUrl: string): ChildProcess {
-  const expoArguments = ['start', 'dev', '--port', String(METRO_PORT), '--offline'];
+  const expoArguments = ['start', '--port', String(METRO_PORT), '--offline'];
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
-    cwd: REPOSITORY_DIRECTORY,
+    cwd: path.join(REPOSITORY_DIRECTORY, 'dev'),
     env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl, EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
