@@ -19,15 +19,19 @@ import (
 	"hortai/server/internal/store"
 )
 
-// Workers mostly wait for the network, and each serves one publisher at a time.
+// A worker serves one publisher at a time and is cheap while it waits for the network: the fetcher
+// limits how many hold a document in memory. With a worker for every feed, hanging ones delay no other.
 const (
-	pollWorkerCount = 32
-	pageWorkerCount = 16
+	pollWorkerCount = 1000
+	pageWorkerCount = 64
 	logoWorkerCount = 4
 )
 
 // Writers hold a database connection while they wait for the article clock. The API needs the others.
 const maxWriterCount = 4
+
+// A feed takes several times its size in memory from parsing until it is stored.
+const maxParsedFeedCount = 6
 
 // Schedule holds the collector's intervals.
 type Schedule struct {
@@ -62,6 +66,7 @@ type Collector struct {
 	now      func() time.Time
 	schedule Schedule
 
+	parseSlots *semaphore.Weighted
 	writeSlots *semaphore.Weighted
 }
 
@@ -76,6 +81,7 @@ func New(dependencies Dependencies, schedule Schedule) *Collector {
 		now:      func() time.Time { return dependencies.Now().UTC().Truncate(time.Millisecond) },
 		schedule: schedule,
 
+		parseSlots: semaphore.NewWeighted(maxParsedFeedCount),
 		writeSlots: semaphore.NewWeighted(maxWriterCount),
 	}
 }

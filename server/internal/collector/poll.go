@@ -58,8 +58,14 @@ func (c *Collector) readFeed(ctx context.Context, publisher catalog.Publisher, f
 	if err != nil || response.IsNotModified {
 		return feed, err
 	}
+	defer response.Release()
 
 	if documentHash := hashDocument(response); documentHash != feed.DocumentHash {
+		// The slot is taken after the download, so a slow outlet holds none.
+		if err := c.parseSlots.Acquire(ctx, 1); err != nil {
+			return feed, err
+		}
+		defer c.parseSlots.Release(1)
 		now := c.now()
 		items, err := parseFeed(response, now)
 		if err != nil {

@@ -24,8 +24,8 @@ func (s *Store) WriteArticles(ctx context.Context, write ArticleWriter) error {
 func writeUnderClock(tx *gorm.DB, write ArticleWriter) error {
 	var updatedAt time.Time
 	err := tx.Raw(`
-			SELECT greatest(date_trunc('milliseconds', clock_timestamp()), issued_at + interval '1 millisecond')
-			FROM article_clock FOR UPDATE`).Scan(&updatedAt).Error
+		SELECT greatest(date_trunc('milliseconds', clock_timestamp()), issued_at + interval '1 millisecond')
+		FROM article_clock FOR UPDATE`).Scan(&updatedAt).Error
 	if err != nil {
 		return fmt.Errorf("lock article clock: %w", err)
 	}
