@@ -51,9 +51,10 @@ async function createHeadline(
 /** Returns the top of My feed in the app's current language and theme. */
 export async function createSnapshot(runtime: Runtime): Promise<WidgetSnapshot> {
   const { language } = runtime.settings.state.getState();
-  const { lastRefreshAtMs } = runtime.cache.state.getState();
   const i18n = createI18n(language);
   const cards = await runtime.queries.listMyFeedCards(HEADLINE_COUNT);
+  // Read after the cards, which may come from a refresh that has ended during the query.
+  const { lastRefreshAtMs } = runtime.cache.state.getState();
   const snapshot: WidgetSnapshot = {
     version: WIDGET_SNAPSHOT_VERSION,
     appName: systemTexts[language].appName,

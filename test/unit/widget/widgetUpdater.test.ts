@@ -72,6 +72,20 @@ describe('the snapshot', () => {
     expect(getSnapshot(app).updatedAt).toEqual({ timestamp, sameDayText, otherDayText });
   });
 
+  it('has the time of a refresh that ends while its articles are being read', async () => {
+    const app = await launchAppWithWidget();
+    const { queries, refresher, widgetUpdater } = app.runtime;
+    app.services.server.publish(societyArticle);
+    jest.spyOn(queries, 'listMyFeedCards').mockImplementationOnce(async (limit) => {
+      await refresher.refresh('automatic');
+      return queries.listMyFeedCards(limit);
+    });
+
+    await widgetUpdater.update();
+
+    expect(app.services.widgetBridge.snapshots[0]?.updatedAt?.timestamp).toBe(TEST_NOW_MS);
+  });
+
   it('has the saved thumbnail of an article', async () => {
     const app = await launchRefreshedApp([buildArticle(buildImageFields('photo'))]);
 
