@@ -74,6 +74,7 @@ func inspectFeed(ctx context.Context, options inspectFeedOptions) ([]collector.P
 	if err != nil {
 		return nil, err
 	}
+	defer response.Release()
 	if options.contentType != "" {
 		response.ContentType = options.contentType
 	}

@@ -61,6 +61,7 @@ func inspectPage(ctx context.Context, options inspectPageOptions) (pagePreview, 
 	if err != nil {
 		return pagePreview{}, err
 	}
+	defer response.Release()
 	page, err := extractor.Extract(response.Body, extractor.Options{
 		PageURL:     response.URL,
 		ContentType: cmp.Or(options.contentType, response.ContentType),

@@ -6,7 +6,9 @@ import (
 	"net/http"
 	"strconv"
 	"strings"
+	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -174,6 +176,31 @@ func TestHangingOutletsDelayNoOther(t *testing.T) {
 
 	d.assertCollected(healthy)
 	assert.LessOrEqual(t, hangingPages.countRequests("/news/"), 1, "the first page request has not timed out yet")
+}
+
+func TestHundredsOfHangingFeedsDelayNoOther(t *testing.T) {
+	const hangingCount = 400
+	d := newDeployment(t, singlePassSchedule)
+	var openRequestCount atomic.Int64
+	for index := range hangingCount {
+		d.addOutlet("hanging-"+strconv.Itoa(index)).setFault("/feed.xml", func(writer http.ResponseWriter, request *http.Request) {
+			openRequestCount.Add(1)
+			defer openRequestCount.Add(-1)
+			hangRequest(writer, request)
+		})
+	}
+	healthy := d.addOutlet("healthy")
+	healthy.setFault("/feed.xml", func(writer http.ResponseWriter, request *http.Request) {
+		// The feed answers only while all the others hang.
+		for openRequestCount.Load() < hangingCount && request.Context().Err() == nil {
+			time.Sleep(waitInterval)
+		}
+		_, _ = writer.Write(renderFeed(time.Now(), healthy.items...))
+	})
+
+	d.startInstance()
+
+	d.assertCollected(healthy)
 }
 
 func TestHangingFeedIsRecordedAndPolledAgain(t *testing.T) {

@@ -51,5 +51,6 @@ func (c *Collector) listLogoURLs(ctx context.Context, publisher catalog.Publishe
 	if err != nil {
 		return nil, err
 	}
+	defer response.Release()
 	return extractor.FindLogoURLs(response.Body, response.URL, response.ContentType), nil
 }

@@ -60,6 +60,7 @@ func (c *Collector) attemptPage(ctx context.Context, publisher catalog.Publisher
 		c.logger.Info("page download failed", "publisherId", publisher.ID, "articleId", entry.Article.ID, "error", err)
 		return c.scheduleRetry(ctx, &entry.Item, err)
 	}
+	defer response.Release()
 	page, err := extractor.Extract(response.Body, extractor.Options{
 		PageURL:         response.URL,
 		ContentType:     response.ContentType,

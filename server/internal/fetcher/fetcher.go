@@ -3,11 +3,14 @@
 package fetcher
 
 import (
+	"bytes"
 	"context"
 	"fmt"
 	"io"
 	"net/http"
 	"time"
+
+	"golang.org/x/sync/semaphore"
 )
 
 // Limits on a response body, in bytes after decompression.
@@ -45,6 +48,8 @@ type Response struct {
 	Validators  Validators
 	// IsNotModified is set, and Body is empty, when the request's validators are still current.
 	IsNotModified bool
+
+	release func()
 }
 
 // Fetcher downloads feeds, pages and images. It is safe for concurrent use.
@@ -52,6 +57,8 @@ type Fetcher struct {
 	client     *http.Client
 	pageClient *http.Client
 	robots     *robotsCache
+
+	documentBytes *semaphore.Weighted
 }
 
 // New returns a Fetcher that sends its requests through transport.
@@ -66,10 +73,11 @@ func New(transport http.RoundTripper) *Fetcher {
 		}
 		return robots.checkURL(request.Context(), request.URL)
 	}
-	return &Fetcher{client: client, pageClient: &pageClient, robots: robots}
+	return &Fetcher{client: client, pageClient: &pageClient, robots: robots, documentBytes: semaphore.NewWeighted(documentBudget)}
 }
 
 // FetchFeed downloads a feed, unless validators show that it has not changed.
+// The caller must release the response.
 func (f *Fetcher) FetchFeed(ctx context.Context, feedURL string, validators Validators) (Response, error) {
 	request, err := newRequest(ctx, feedURL, feedMediaTypes)
 	if err != nil {
@@ -81,10 +89,11 @@ func (f *Fetcher) FetchFeed(ctx context.Context, feedURL string, validators Vali
 	if validators.LastModified != "" {
 		request.Header.Set("If-Modified-Since", validators.LastModified)
 	}
-	return sendRequest(f.client, request, MaxFeedSize)
+	return f.fetchDocument(f.client, request, MaxFeedSize)
 }
 
 // FetchPage downloads an HTML page, if robots.txt allows pageURL and every redirect target.
+// The caller must release the response.
 func (f *Fetcher) FetchPage(ctx context.Context, pageURL string) (Response, error) {
 	request, err := newRequest(ctx, pageURL, pageMediaTypes)
 	if err != nil {
@@ -93,7 +102,7 @@ func (f *Fetcher) FetchPage(ctx context.Context, pageURL string) (Response, erro
 	if err := f.robots.checkURL(ctx, request.URL); err != nil {
 		return Response{}, err
 	}
-	return sendRequest(f.pageClient, request, MaxPageSize)
+	return f.fetchDocument(f.pageClient, request, MaxPageSize)
 }
 
 // FetchImage downloads an image file.
@@ -102,7 +111,7 @@ func (f *Fetcher) FetchImage(ctx context.Context, imageURL string) (Response, er
 	if err != nil {
 		return Response{}, err
 	}
-	return sendRequest(f.client, request, MaxImageSize)
+	return fetchToMemory(f.client, request, MaxImageSize)
 }
 
 func limitRedirects(_ *http.Request, via []*http.Request) error {
@@ -123,7 +132,18 @@ func newRequest(ctx context.Context, rawURL, mediaTypes string) (*http.Request, 
 	return request, nil
 }
 
-func sendRequest(client *http.Client, request *http.Request, maxSize int64) (Response, error) {
+func fetchToMemory(client *http.Client, request *http.Request, maxSize int64) (Response, error) {
+	var body bytes.Buffer
+	response, err := sendRequest(client, request, maxSize, &body)
+	if err != nil {
+		return Response{}, err
+	}
+	response.Body = body.Bytes()
+	return response, nil
+}
+
+// sendRequest writes the body to destination, and returns the rest of the response.
+func sendRequest(client *http.Client, request *http.Request, maxSize int64, destination io.Writer) (Response, error) {
 	response, err := client.Do(request) //nolint:gosec // The transport refuses addresses that are not public.
 	if err != nil {
 		return Response{}, err
@@ -139,7 +159,7 @@ func sendRequest(client *http.Client, request *http.Request, maxSize int64) (Res
 	if result.IsNotModified {
 		return result, nil
 	}
-	if result.Body, err = readBody(response, maxSize); err != nil {
+	if err := copyBody(destination, response, maxSize); err != nil {
 		return Response{}, fmt.Errorf("fetch %s: %w", request.URL.Redacted(), err)
 	}
 	return result, nil
@@ -149,23 +169,23 @@ func isConditional(request *http.Request) bool {
 	return request.Header.Get("If-None-Match") != "" || request.Header.Get("If-Modified-Since") != ""
 }
 
-func readBody(response *http.Response, maxSize int64) ([]byte, error) {
+func copyBody(destination io.Writer, response *http.Response, maxSize int64) error {
 	if response.StatusCode != http.StatusOK && response.StatusCode != http.StatusNonAuthoritativeInfo {
-		return nil, &StatusError{StatusCode: response.StatusCode, retryAfter: response.Header.Get("Retry-After")}
+		return &StatusError{StatusCode: response.StatusCode, retryAfter: response.Header.Get("Retry-After")}
 	}
 	if response.ContentLength > maxSize {
-		return nil, fmt.Errorf("%w: Content-Length is %d, the limit is %d bytes", ErrTooLarge, response.ContentLength, maxSize)
+		return fmt.Errorf("%w: Content-Length is %d, the limit is %d bytes", ErrTooLarge, response.ContentLength, maxSize)
 	}
-	return readLimited(response.Body, maxSize)
+	return copyLimited(destination, response.Body, maxSize)
 }
 
-func readLimited(reader io.Reader, maxSize int64) ([]byte, error) {
-	body, err := io.ReadAll(io.LimitReader(reader, maxSize+1))
+func copyLimited(destination io.Writer, source io.Reader, maxSize int64) error {
+	size, err := io.Copy(destination, io.LimitReader(source, maxSize+1))
 	if err != nil {
-		return nil, fmt.Errorf("read body: %w", err)
+		return fmt.Errorf("copy body: %w", err)
 	}
-	if int64(len(body)) > maxSize {
-		return nil, fmt.Errorf("%w: the limit is %d bytes", ErrTooLarge, maxSize)
+	if size > maxSize {
+		return fmt.Errorf("%w: the limit is %d bytes", ErrTooLarge, maxSize)
 	}
-	return body, nil
+	return nil
 }

@@ -36,7 +36,7 @@ func TestFetchFollowsFiveRedirectsAndReportsTheFinalURL(t *testing.T) {
 	response, err := New(&outlet).FetchFeed(t.Context(), feedURL, Validators{})
 
 	require.NoError(t, err)
-	assert.Equal(t, Response{URL: expectedURL, ContentType: "text/xml", Body: []byte("<rss/>")}, response)
+	assert.EqualExportedValues(t, Response{URL: expectedURL, ContentType: "text/xml", Body: []byte("<rss/>")}, response)
 }
 
 func TestFetchRefusesASixthRedirect(t *testing.T) {
@@ -80,6 +80,7 @@ func TestFetchLimitsTheSizeAfterDecompression(t *testing.T) {
 	for limit, fetch := range fetchFunctionsByLimit {
 		t.Run(strconv.Itoa(limit), func(t *testing.T) {
 			response, errorAtLimit := fetch(t.Context(), serverURL+"/?"+strconv.Itoa(limit))
+			response.Release()
 			_, errorPastLimit := fetch(t.Context(), serverURL+"/?"+strconv.Itoa(limit+1))
 
 			require.NoError(t, errorAtLimit)

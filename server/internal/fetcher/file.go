@@ -1,6 +1,7 @@
 package fetcher
 
 import (
+	"bytes"
 	"fmt"
 	"os"
 )
@@ -12,9 +13,9 @@ func ReadFile(path, documentURL string, maxSize int64) (Response, error) {
 		return Response{}, err
 	}
 	defer func() { _ = file.Close() }()
-	body, err := readLimited(file, maxSize)
-	if err != nil {
+	var body bytes.Buffer
+	if err := copyLimited(&body, file, maxSize); err != nil {
 		return Response{}, fmt.Errorf("%s: %w", path, err)
 	}
-	return Response{URL: documentURL, Body: body}, nil
+	return Response{URL: documentURL, Body: body.Bytes()}, nil
 }

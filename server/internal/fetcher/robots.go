@@ -82,7 +82,7 @@ func (c *robotsCache) fetchRules(ctx context.Context, origin string) (*robotstxt
 	if err != nil {
 		return nil, err
 	}
-	response, err := sendRequest(c.client, request, maxRobotsSize)
+	response, err := fetchToMemory(c.client, request, maxRobotsSize)
 	if err != nil && !isRobotsAbsent(err) {
 		return nil, err
 	}
