@@ -9,6 +9,7 @@ import (
 	"image/color"
 	"image/draw"
 	"image/jpeg"
+	"maps"
 	"slices"
 
 	"github.com/disintegration/imaging"
@@ -40,8 +41,8 @@ func newEncoder() encoder {
 	return encoder{pixelBudget: semaphore.NewWeighted(maxPixelCount)}
 }
 
-// encodeVariant returns source as a JPEG no wider than width, upright and without metadata.
-func (e encoder) encodeVariant(ctx context.Context, source []byte, width int) ([]byte, error) {
+// encodeVariants returns source as a JPEG for each width: no wider than it, upright and without metadata.
+func (e encoder) encodeVariants(ctx context.Context, source []byte) (map[int][]byte, error) {
 	pixelCount, err := readPixelCount(source)
 	if err != nil {
 		return nil, err
@@ -55,14 +56,18 @@ func (e encoder) encodeVariant(ctx context.Context, source []byte, width int) ([
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", errUnusableImage, err)
 	}
-	variant := variantsByWidth[width]
-	resized := resizeToFit(decoded, width, variant.maxHeight)
-
-	var encoded bytes.Buffer
-	if err := jpeg.Encode(&encoded, removeTransparency(resized), &jpeg.Options{Quality: variant.jpegQuality}); err != nil {
-		return nil, fmt.Errorf("encode JPEG: %w", err)
+	contentsByWidth := map[int][]byte{}
+	// Each width is resized from the next larger one, so only the first pass reads the whole source.
+	for _, width := range slices.Backward(slices.Sorted(maps.Keys(variantsByWidth))) {
+		variant := variantsByWidth[width]
+		resized := resizeToFit(decoded, width, variant.maxHeight)
+		var encoded bytes.Buffer
+		if err := jpeg.Encode(&encoded, removeTransparency(resized), &jpeg.Options{Quality: variant.jpegQuality}); err != nil {
+			return nil, fmt.Errorf("encode JPEG of width %d: %w", width, err)
+		}
+		contentsByWidth[width], decoded = encoded.Bytes(), resized
 	}
-	return encoded.Bytes(), nil
+	return contentsByWidth, nil
 }
 
 // decodeImage runs outside any HTTP handler, where a decoder's panic on a malformed file would end the process.

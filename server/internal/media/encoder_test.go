@@ -41,9 +41,9 @@ func buildGIFHeader(width, height uint16) []byte {
 
 func encodeAndDecode(t *testing.T, source []byte, width int) image.Image {
 	t.Helper()
-	encoded, err := newEncoder().encodeVariant(t.Context(), source, width)
+	contentsByWidth, err := newEncoder().encodeVariants(t.Context(), source)
 	require.NoError(t, err)
-	decoded, err := jpeg.Decode(bytes.NewReader(encoded))
+	decoded, err := jpeg.Decode(bytes.NewReader(contentsByWidth[width]))
 	require.NoError(t, err)
 	return decoded
 }
@@ -126,10 +126,10 @@ func TestThumbnailOfADetailedImageStaysUnder15KB(t *testing.T) {
 	}
 	source := encodeImage(t, imaging.Resize(noise, 1200, 0, imaging.Linear), imaging.JPEG)
 
-	thumbnail, err := newEncoder().encodeVariant(t.Context(), source, WidthThumbnail)
+	contentsByWidth, err := newEncoder().encodeVariants(t.Context(), source)
 
 	require.NoError(t, err)
-	assert.LessOrEqual(t, len(thumbnail), 15_000)
+	assert.LessOrEqual(t, len(contentsByWidth[WidthThumbnail]), 15_000)
 }
 
 func TestEncodeRefusesAnUnusableFile(t *testing.T) {
@@ -144,7 +144,7 @@ func TestEncodeRefusesAnUnusableFile(t *testing.T) {
 	}
 	for expectedError, source := range sourcesByExpectedError {
 		t.Run(expectedError, func(t *testing.T) {
-			_, err := newEncoder().encodeVariant(t.Context(), source, WidthLead)
+			_, err := newEncoder().encodeVariants(t.Context(), source)
 
 			require.ErrorIs(t, err, errUnusableImage)
 			assert.ErrorContains(t, err, expectedError)
@@ -158,7 +158,7 @@ func TestEncodeDoesNotDecodeWhileThePixelBudgetIsSpent(t *testing.T) {
 	ctx, cancel := context.WithTimeout(t.Context(), 20*time.Millisecond)
 	defer cancel()
 
-	_, err := encoder.encodeVariant(ctx, buildPNG(t, 11, 10), WidthLead)
+	_, err := encoder.encodeVariants(ctx, buildPNG(t, 11, 10))
 
 	assert.ErrorIs(t, err, context.DeadlineExceeded)
 }

@@ -1,5 +1,5 @@
 // Package media serves the images recorded during collection, re-encoded at a few fixed widths,
-// so that phones never contact an outlet. Each width is made on its first request and then stored.
+// so that phones never contact an outlet. The first request for an image downloads it and stores every width.
 package media
 
 import (
@@ -9,10 +9,8 @@ import (
 	"io/fs"
 	"net/http"
 	"regexp"
-	"sync"
 	"time"
 
-	"golang.org/x/sync/semaphore"
 	"golang.org/x/sync/singleflight"
 
 	"hortai/server/internal/fetcher"
@@ -20,11 +18,8 @@ import (
 )
 
 const (
-	// These bound the memory held by downloads, and the share of it that one slow outlet can take.
-	maxDownloadCount          = 12
-	maxPublisherDownloadCount = 2
-
-	creationTimeout       = 30 * time.Second
+	// creationTimeout exceeds the wait for a slot plus the fetcher's timeout, so that a timeout is still recorded.
+	creationTimeout       = time.Minute
 	temporaryFailureDelay = time.Minute
 	permanentFailureDelay = time.Hour
 	deletionBatchSize     = 200
@@ -43,20 +38,19 @@ type Service struct {
 	storage Storage
 	encoder encoder
 
-	creations     singleflight.Group
-	downloadSlots *semaphore.Weighted
-	// slotsByPublisherID holds a *semaphore.Weighted for each publisher.
-	slotsByPublisherID sync.Map
+	creations singleflight.Group
+	slots     *downloadSlots
+	outages   outages
 }
 
 // NewService returns a Service that keeps its files in storage.
 func NewService(database *store.Store, client *fetcher.Fetcher, storage Storage) *Service {
 	return &Service{
-		store:         database,
-		fetcher:       client,
-		storage:       storage,
-		encoder:       newEncoder(),
-		downloadSlots: semaphore.NewWeighted(maxDownloadCount),
+		store:   database,
+		fetcher: client,
+		storage: storage,
+		encoder: newEncoder(),
+		slots:   newDownloadSlots(),
 	}
 }
 
@@ -71,22 +65,24 @@ func (s *Service) GetImage(ctx context.Context, id string, width int) ([]byte, e
 		return content, err
 	}
 
-	// Concurrent requests share one creation. It outlives them, so that a retry finds the file.
-	results := s.creations.DoChan(fileName, func() (any, error) {
+	// Concurrent requests for any width share one creation. It outlives them, so that a retry finds the file.
+	results := s.creations.DoChan(id, func() (any, error) {
 		creationCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), creationTimeout)
 		defer cancel()
 		// Another creation may have finished since the read above.
-		if content, err := s.storage.ReadFile(creationCtx, fileName); !errors.Is(err, fs.ErrNotExist) {
-			return content, err
+		if _, err := s.storage.ReadFile(creationCtx, fileName); !errors.Is(err, fs.ErrNotExist) {
+			return nil, err
 		}
-		return s.createFile(creationCtx, id, width)
+		return nil, s.createFiles(creationCtx, id)
 	})
 	select {
 	case <-ctx.Done():
 		return nil, ctx.Err()
 	case result := <-results:
-		content, _ := result.Val.([]byte)
-		return content, result.Err
+		if result.Err != nil {
+			return nil, result.Err
+		}
+		return s.storage.ReadFile(ctx, fileName)
 	}
 }
 
@@ -111,72 +107,71 @@ func (s *Service) DeleteExpired(ctx context.Context, cutoff time.Time) error {
 	}
 }
 
-func (s *Service) createFile(ctx context.Context, id string, width int) ([]byte, error) {
+func (s *Service) createFiles(ctx context.Context, id string) error {
 	image, isRecorded, err := s.store.FindImage(ctx, id)
 	if err != nil {
-		return nil, err
+		return err
 	}
 	if !isRecorded {
-		return nil, ErrNotFound
+		return ErrNotFound
 	}
 	if image.RetryAt != nil && time.Now().Before(*image.RetryAt) {
-		return nil, wrapFailure(fmt.Errorf("download of image %s failed recently", id), image.IsNotFound)
+		return wrapFailure(fmt.Errorf("download of image %s failed recently", id), image.IsNotFound)
 	}
 
-	releaseSlots, err := s.acquireDownloadSlots(ctx, image.PublisherID)
+	contentsByWidth, err := s.downloadVariants(ctx, image)
 	if err != nil {
-		return nil, fmt.Errorf("wait to download image %s: %w", id, err)
+		return err
+	}
+	for width, content := range contentsByWidth {
+		if err := s.storage.WriteFile(ctx, formatFileName(id, width), content); err != nil {
+			return fmt.Errorf("store image %s: %w", id, err)
+		}
+	}
+	return nil
+}
+
+func (s *Service) downloadVariants(ctx context.Context, image store.Image) (map[int][]byte, error) {
+	releaseSlots, err := s.slots.acquire(ctx, image.PublisherID)
+	if err != nil {
+		return nil, fmt.Errorf("wait to download image %s: %w", image.ID, err)
 	}
 	defer releaseSlots()
-	content, err := s.downloadVariant(ctx, image.SourceURL, width)
-	if err != nil {
-		return nil, s.recordFailure(ctx, id, err)
+	// The check follows the wait, during which the outage may have begun.
+	if s.outages.isSuspended(image.SourceURL, time.Now()) {
+		return nil, fmt.Errorf("downloads from the host of image %s are suspended after repeated failures", image.ID)
 	}
-	if err := s.storage.WriteFile(ctx, formatFileName(id, width), content); err != nil {
-		return nil, fmt.Errorf("store image %s: %w", id, err)
-	}
-	return content, nil
-}
 
-func (s *Service) acquireDownloadSlots(ctx context.Context, publisherID string) (release func(), err error) {
-	value, _ := s.slotsByPublisherID.LoadOrStore(publisherID, semaphore.NewWeighted(maxPublisherDownloadCount))
-	publisherSlots := value.(*semaphore.Weighted)
-	if err := publisherSlots.Acquire(ctx, 1); err != nil {
-		return nil, err
-	}
-	if err := s.downloadSlots.Acquire(ctx, 1); err != nil {
-		publisherSlots.Release(1)
-		return nil, err
-	}
-	return func() {
-		s.downloadSlots.Release(1)
-		publisherSlots.Release(1)
-	}, nil
-}
-
-func (s *Service) downloadVariant(ctx context.Context, sourceURL string, width int) ([]byte, error) {
-	response, err := s.fetcher.FetchImage(ctx, sourceURL)
+	response, err := s.fetcher.FetchImage(ctx, image.SourceURL)
 	if err != nil {
-		return nil, err
+		return nil, s.recordFailure(ctx, image, err)
 	}
-	return s.encoder.encodeVariant(ctx, response.Body, width)
+	s.outages.clearFailures(image.SourceURL)
+	contentsByWidth, err := s.encoder.encodeVariants(ctx, response.Body)
+	if errors.Is(err, errUnusableImage) {
+		return nil, s.recordFailure(ctx, image, err)
+	}
+	return contentsByWidth, err
 }
 
 // recordFailure keeps readers' requests for a broken image from reaching the outlet again and again.
-func (s *Service) recordFailure(ctx context.Context, id string, cause error) error {
+func (s *Service) recordFailure(ctx context.Context, image store.Image, cause error) error {
 	statusError, hasStatus := errors.AsType[*fetcher.StatusError](cause)
-	isMissing := hasStatus && statusError.StatusCode == http.StatusNotFound
 	isPermanent := fetcher.IsPermanent(cause) || errors.Is(cause, errUnusableImage)
+	isNotFound := isPermanent || (hasStatus && statusError.StatusCode == http.StatusNotFound)
 
 	now := time.Now()
-	delay := max(temporaryFailureDelay, fetcher.GetRetryAfter(cause, now))
+	retryAt := now.Add(max(temporaryFailureDelay, fetcher.GetRetryAfter(cause, now)))
 	if isPermanent {
-		delay = permanentFailureDelay
+		retryAt = now.Add(permanentFailureDelay)
 	}
-	if err := s.store.SaveImageFailure(ctx, id, now.Add(delay), isPermanent || isMissing); err != nil {
+	if !isNotFound {
+		s.outages.addFailure(image.SourceURL, retryAt)
+	}
+	if err := s.store.SaveImageFailure(ctx, image.ID, retryAt, isNotFound); err != nil {
 		return errors.Join(cause, err)
 	}
-	return wrapFailure(cause, isPermanent || isMissing)
+	return wrapFailure(cause, isNotFound)
 }
 
 func wrapFailure(cause error, isNotFound bool) error {

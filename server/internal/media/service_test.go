@@ -79,6 +79,66 @@ func TestGetImageSharesOneDownloadAmongConcurrentRequests(t *testing.T) {
 	assert.Len(t, f.outlets.ListRequests(photoURL), 1)
 }
 
+func TestOneDownloadServesEveryWidth(t *testing.T) {
+	f := newFixture(t)
+	id := f.recordImage("visnyk", photoURL)
+
+	for width := range variantsByWidth {
+		_, err := f.service.GetImage(t.Context(), id, width)
+		require.NoError(t, err)
+	}
+
+	assert.Len(t, f.outlets.ListRequests(photoURL), 1)
+}
+
+// failDownloads makes enough downloads from host fail with statusCode to count as an outage.
+func (f fixture) failDownloads(host string, statusCode int) {
+	f.t.Helper()
+	for index := range minOutageFailureCount {
+		sourceURL := "https://" + host + "/" + strconv.Itoa(index)
+		id := f.recordImage("visnyk", sourceURL)
+		f.outlets.SetResponse(sourceURL, statusCode, nil, nil)
+		_, err := f.getThumbnail(id)
+		require.Error(f.t, err)
+	}
+}
+
+func TestOutageOfAHostSuspendsTheDownloadOfItsOtherImages(t *testing.T) {
+	f := newFixture(t)
+	f.failDownloads("cdn.example", http.StatusBadGateway)
+
+	_, err := f.getThumbnail(f.recordImage("visnyk", photoURL))
+
+	require.ErrorContains(t, err, "suspended")
+	assert.Empty(t, f.outlets.ListRequests(photoURL))
+}
+
+func TestOutageOfAHostEndsAfterTheFailureDelay(t *testing.T) {
+	f := newFixture(t)
+
+	f.failDownloads("cdn.example", http.StatusBadGateway)
+
+	assert.False(t, f.service.outages.isSuspended(photoURL, time.Now().Add(temporaryFailureDelay)))
+}
+
+func TestOutageOfAHostDoesNotSuspendAnother(t *testing.T) {
+	f := newFixture(t)
+	f.failDownloads("other.example", http.StatusBadGateway)
+
+	_, err := f.getThumbnail(f.recordImage("visnyk", photoURL))
+
+	assert.NoError(t, err)
+}
+
+func TestMissingImagesAreNotAnOutage(t *testing.T) {
+	f := newFixture(t)
+	f.failDownloads("cdn.example", http.StatusNotFound)
+
+	_, err := f.getThumbnail(f.recordImage("visnyk", photoURL))
+
+	assert.NoError(t, err)
+}
+
 func TestGetImageServesNothingThatWasNotRecorded(t *testing.T) {
 	f := newFixture(t)
 	f.outlets.SetBody(photoURL, "image/png", buildPNG(t, 10, 10))
