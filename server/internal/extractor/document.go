@@ -1,11 +1,12 @@
 package extractor
 
 import (
-	"bytes"
 	"errors"
 	"fmt"
 	"net/url"
-	"unicode/utf8"
+	"regexp"
+	"slices"
+	"strings"
 
 	"github.com/andybalholm/cascadia"
 	"golang.org/x/net/html"
@@ -16,13 +17,16 @@ import (
 	"hortai/server/internal/weburl"
 )
 
-// These limits are several times what a heavy news page needs. They bound memory and time.
+// The limit is several times what a heavy news page needs. It bounds the time of scoring.
 const (
-	maxTagCount    = 100_000
 	maxScoringCost = 150_000_000
 	// nodeCost is the cost of visiting a node, relative to reading a byte of text.
 	nodeCost = 64
 )
+
+// charsetMetaPattern searches the whole page, because many put scripts before the declaration and
+// the charset package reads only the first 1,024 bytes.
+var charsetMetaPattern = regexp.MustCompile(`(?i)<meta\s[^<>]*charset\s*=[^<>]*>`)
 
 // parseDocument returns the DOM tree and the URL that its references are relative to.
 func parseDocument(document []byte, pageURL, contentType string) (*html.Node, *url.URL, error) {
@@ -30,29 +34,40 @@ func parseDocument(document []byte, pageURL, contentType string) (*html.Node, *u
 	if err != nil {
 		return nil, nil, fmt.Errorf("page URL: %w", err)
 	}
-	if bytes.Count(document, []byte("<")) > maxTagCount {
-		return nil, nil, fmt.Errorf("parse page: more than %d tags", maxTagCount)
+	markup, err := decodeDocument(document, contentType)
+	if err != nil {
+		return nil, nil, err
 	}
-	encoding, name, isCertain := charset.DetermineEncoding(document, contentType)
-	// windows-1252 is the library's answer when the first 1,024 bytes name no charset.
-	if isCertain || name != "windows-1252" || !utf8.Valid(document) {
-		if document, err = encoding.NewDecoder().Bytes(document); err != nil {
-			return nil, nil, fmt.Errorf("decode page as %s: %w", name, err)
-		}
+	if err := htmlnode.CheckSize(markup); err != nil {
+		return nil, nil, fmt.Errorf("parse page: %w", err)
 	}
-	root, err := html.Parse(bytes.NewReader(bytes.TrimPrefix(document, []byte("\ufeff"))))
+	root, err := html.Parse(strings.NewReader(markup))
 	if err != nil {
 		return nil, nil, fmt.Errorf("parse page: %w", err)
 	}
 	if measureScoringCost(root, 0) > maxScoringCost {
 		return nil, nil, errors.New("parse page: too much content is nested too deeply")
 	}
+	convertAMPElements(root)
 	if base := htmlnode.FindDescendant(root, atom.Base); base != nil {
 		if declaredURL := weburl.Canonicalize(baseURL, htmlnode.GetAttribute(base, "href")); declaredURL != nil {
 			baseURL = declaredURL
 		}
 	}
 	return root, baseURL, nil
+}
+
+// decodeDocument takes the charset from a byte order mark, contentType or a meta element, in that order. The default is UTF-8.
+func decodeDocument(document []byte, contentType string) (string, error) {
+	encoding, name, isCertain := charset.DetermineEncoding(document, contentType)
+	if !isCertain {
+		encoding, name, _ = charset.DetermineEncoding(slices.Concat(charsetMetaPattern.Find(document), []byte(`<meta charset="utf-8">`)), "")
+	}
+	decoded, err := encoding.NewDecoder().Bytes(document)
+	if err != nil {
+		return "", fmt.Errorf("decode page as %s: %w", name, err)
+	}
+	return strings.TrimPrefix(string(decoded), "\ufeff"), nil
 }
 
 // measureScoringCost weights content by its depth, because scoring reads it once per ancestor.

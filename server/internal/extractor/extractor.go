@@ -57,6 +57,10 @@ func Extract(document []byte, options Options) (Page, error) {
 	if err != nil {
 		return Page{}, err
 	}
+	// A page that scripts fill in may declare its text. Behind a barrier that text is not the collector's to take.
+	if body.GetText() == "" && !isRestricted {
+		body = sanitizer.ParseFragment(pageMetadata.article.getString("articleBody"), baseURL)
+	}
 	imageURL := cmp.Or(page.ImageURL, body.GetFirstImageURL())
 	leadImageURL := cmp.Or(options.LeadImageURL, imageURL)
 	body = body.RemoveRepeats(page.Title, leadImageURL).RemoveRepeats(options.Title, leadImageURL)

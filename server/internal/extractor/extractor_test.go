@@ -25,12 +25,52 @@ func TestExtractFindsTheArticleText(t *testing.T) {
 		{"wrapper with a misleading name", `<div class="layout has-sidebar">` + buildArticle(articleText) + "</div>"},
 		{"page hidden until scripts run", `<div style="display:none">` + buildArticle(articleText) + "</div>"},
 		{"hidden copy for search engines", buildArticle(articleText) + `<div style="display:none" itemprop="articleBody">` + articleText + "</div>"},
+		{"body named for its comments", headline + `<div class="post-body has-comments">` + articleText + "</div>"},
+		{"date without a year", buildArticle("<p>2 листопада, 10:15</p>" + articleText)},
+		{"inline date and view counter", buildArticle(`<p><span class="news-date-time">02.11.2026</span>` + strings.TrimPrefix(articleText, "<p>") + "Кількість показів: 12")},
+		{"article appended by an endless page", buildArticle(articleText) + "<article><h1>Прогноз погоди</h1>" + strings.Repeat(otherParagraph, 6) + "</article>"},
 		{"cookie banner", buildArticle(articleText) + `<div class="cookie-bar"><p>Ми використовуємо файли cookie. Залишаючись на сайті, ви погоджуєтеся з цим.</p></div>`},
 		{"subscription banner", buildArticle(articleText) + `<div class="subscribe">Оформіть передплату</div>`},
 	}
 	for _, test := range tests {
 		t.Run(test.name, func(t *testing.T) {
 			assert.Equal(t, articleText, extractBody(t, test.content))
+		})
+	}
+}
+
+func TestExtractFindsANewsFlashBesideLongerText(t *testing.T) {
+	const teaser = `<div><a href="/news/weather">На вихідних до області прийде перший сніг</a>` + otherParagraph + "</div>"
+	tests := []struct{ name, otherContent string }{
+		{"unnamed list of teasers", "<div>" + strings.Repeat(teaser, 8) + "</div>"},
+		{"unnamed footer", "<div>Редакція може не поділяти думку авторів, дописувачів, читачів і не відповідає за зміст оголошень.</div>"},
+	}
+	for _, test := range tests {
+		t.Run(test.name, func(t *testing.T) {
+			assert.Equal(t, firstParagraph, extractBody(t, buildArticle(firstParagraph)+test.otherContent))
+		})
+	}
+}
+
+func TestExtractKeepsAListWhoseItemsLinkToOtherSites(t *testing.T) {
+	const item = `<div><h3><a href="https://other.example.org/">Порадник для водіїв і пасажирів порома</a></h3>` + otherParagraph + secondParagraph + thirdParagraph + "</div>"
+
+	actual := extractBody(t, buildArticle(articleText+strings.Repeat(item, 3)))
+
+	assert.Equal(t, 3, strings.Count(actual, otherParagraph))
+}
+
+func TestExtractReadsTheDeclaredTextOfAPageThatScriptsFillIn(t *testing.T) {
+	const text = "Міст через Вербку відкриють у середині грудня. Підрядник уже замінив опори, поручні та покриття."
+	tests := []struct{ name, isFree, expected string }{
+		{"free article", "true", "<p>" + text + "</p>"},
+		{"paid article", "false", ""},
+	}
+	for _, test := range tests {
+		t.Run(test.name, func(t *testing.T) {
+			document := `<script type="application/ld+json">{"@type":"NewsArticle","isAccessibleForFree":` + test.isFree + `,"articleBody":"` + text + `"}</script>`
+
+			assert.Equal(t, test.expected, extractPage(t, document, extractor.Options{}).BodyHTML)
 		})
 	}
 }
@@ -44,6 +84,8 @@ func TestExtractKeepsEditorialBlocks(t *testing.T) {
 		{"quote with its author", "<blockquote><p>Встигнемо.</p><footer>Мер</footer></blockquote>", "<blockquote><p>Встигнемо.</p><p>Мер</p></blockquote>"},
 		{"table", "<div>" + table + "</div>", table},
 		{"lazy image with a caption", `<div><img data-src="/piers.jpg"><div class="photo-caption">Нові опори</div></div>`, figure},
+		{"AMP image", `<figure><amp-img src="/piers.jpg"></amp-img><figcaption>Нові опори</figcaption></figure>`, figure},
+		{"AMP video", `<amp-youtube data-videoid="abcdefghijk"></amp-youtube>`, `<p><a href="https://www.youtube.com/watch?v=abcdefghijk">youtube.com</a></p>`},
 		{"Telegram post", `<div class="social-embed"><script data-telegram-post="rada/12"></script></div>`, `<p><a href="https://t.me/rada/12">t.me</a></p>`},
 	}
 	for _, test := range tests {
@@ -116,6 +158,7 @@ func TestExtractGivesNoBodyForAPageWithoutAnArticle(t *testing.T) {
 		{"Ukrainian consent", "<p>Ми використовуємо файли cookie, щоб показувати вам доречну рекламу. Натискаючи кнопку, ви погоджуєтеся на обробку даних.</p>"},
 		{"video page with only a legal notice", "<div>" + headline + "<p>Передрук матеріалів дозволено лише за умови посилання на наше видання, а фотографій — за письмовою згодою.</p></div>"},
 		{"missing page", "<p>Сторінку не знайдено. Можливо, її перемістили або видалили, тож скористайтеся пошуком чи поверніться на головну.</p>"},
+		{"missing page in other words", "<h1>404</h1><p>На жаль, сторінка, яку ви шукаєте, не існує або була видалена. Перейдіть на головну.</p>"},
 		{"paywall notice", buildPage("", buildArticle(firstParagraph)+`<div class="subscribe">Передплатіть Вісник, щоб читати далі</div>`)},
 		{"paywall markup", buildPage("", buildArticle(firstParagraph+`<div class="paywall"></div>`))},
 		{"declared paywall", buildPage(`<script type="application/ld+json">{"@type":"NewsArticle","isAccessibleForFree":false}</script>`, buildArticle(firstParagraph))},
@@ -140,6 +183,8 @@ func TestExtractDecodesCharsets(t *testing.T) {
 	tests := []struct{ name, document, contentType string }{
 		{"meta element", legacyDocument, "text/html"},
 		{"header over meta element", buildPage(`<meta charset="windows-1251">`, buildArticle(articleText)), "text/html; charset=utf-8"},
+		{"meta element after a long head", "<!--" + strings.Repeat("x", 2000) + "-->" + legacyDocument, "text/html"},
+		{"undeclared UTF-8 with one invalid byte", buildPage("", buildArticle(articleText)) + "\xd0", ""},
 		{"undeclared UTF-8 after a long ASCII head", "<!--" + strings.Repeat("x", 2000) + "-->" + buildPage("", buildArticle(articleText)), ""},
 	}
 	for _, test := range tests {
@@ -157,7 +202,7 @@ func TestExtractNamesTheCauseOfAnError(t *testing.T) {
 	}{
 		{"relative page URL", "", extractor.Options{PageURL: "/news"}, `"/news" is not an absolute`},
 		{"malformed selector", "", extractor.Options{PageURL: pageURL, BodySelector: "div["}, `CSS selector "div["`},
-		{"too many tags", strings.Repeat("<br>", 100_001), extractor.Options{PageURL: pageURL}, "more than 100000 tags"},
+		{"too many tags", strings.Repeat("<br>", 50_001), extractor.Options{PageURL: pageURL}, "more than 50000 tags"},
 		{"too much nesting", strings.Repeat("<div>", 400) + strings.Repeat("a", 500_000), extractor.Options{PageURL: pageURL}, "nested too deeply"},
 	}
 	for _, test := range tests {

@@ -18,6 +18,8 @@ const (
 	// minContainerShare is the share of the readable text that a child must hold to replace its
 	// parent as the container. What is left outside is a byline, an author's note or a gallery.
 	minContainerShare = 0.8
+	// minArticleShare is enough for a child that is marked up as the article, beside which a footer can be as long as a news flash.
+	minArticleShare = 0.5
 	// minReadableLength makes Readability accept a short news item at its first, strictest pass.
 	minReadableLength = 140
 	// minDeclaredBodyRatio is how much more running text a declared body needs to override the score.
@@ -103,15 +105,24 @@ func isDeclaredBody(node *html.Node) bool {
 }
 
 func findContainer(root *html.Node, lengths textLengths) *html.Node {
-	minLength := minContainerShare * float64(lengths[root].readable)
 	container := root
 	for {
 		child := findLargestChild(container, lengths)
-		if child == nil || float64(lengths[child].readable) < minLength || !isContainer(child) || hasContinuation(child, lengths) {
+		if child == nil || !isContainer(child) || hasContinuation(child, lengths) {
+			return container
+		}
+		share := float64(lengths[child].readable) / float64(lengths[root].readable)
+		if share < minContainerShare && (share < minArticleShare || !holdsWholeArticle(child)) {
 			return container
 		}
 		container = child
 	}
+}
+
+// holdsWholeArticle reports whether node has both the headline and an element that is marked up as the article.
+func holdsWholeArticle(node *html.Node) bool {
+	return htmlnode.FindDescendant(node, atom.H1) != nil &&
+		hasElement(node, func(node *html.Node) bool { return node.DataAtom == atom.Article || isDeclaredBody(node) })
 }
 
 func findLargestChild(parent *html.Node, lengths textLengths) *html.Node {

@@ -4,6 +4,8 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/atom"
@@ -41,10 +43,11 @@ func pruneDocument(root *html.Node, baseURL *url.URL) {
 	removeNodes(findOutermost(root, func(node *html.Node) bool { return isInvisible(node, baseURL) }))
 	// Comments go first, because a long thread would outweigh the article's own wrapper.
 	removeNodes(findOutermost(root, func(node *html.Node) bool {
-		return containsAny(htmlnode.GetNameWords(node), commentNames) && !hasElement(node, isHeadlineOrMain)
+		return containsAny(htmlnode.GetNameWords(node), commentNames) && !isDeclaredBody(node) && !hasElement(node, isHeadlineOrMain)
 	}))
 	removeHiddenElements(root)
 	removePeripheralElements(root, baseURL)
+	removeOtherArticles(root, baseURL)
 }
 
 // removeHiddenElements reveals an article that stays hidden until scripts have run, and removes
@@ -103,7 +106,7 @@ func isPeripheral(node *html.Node, baseURL *url.URL) bool {
 		return node.Parent.DataAtom != atom.Blockquote
 	}
 	if htmlnode.IsInSentence(node) {
-		return isLinkPopup(node)
+		return isLinkPopup(node) || isLeadingDate(node)
 	}
 	nameWords := htmlnode.GetNameWords(node)
 	if strings.Contains(nameWords, "-social-") && !hasEmbeddedContent(node, baseURL) {
@@ -118,6 +121,15 @@ func isPeripheral(node *html.Node, baseURL *url.URL) bool {
 func isLinkPopup(node *html.Node) bool {
 	return node.DataAtom == atom.Span && node.PrevSibling != nil && node.PrevSibling.DataAtom == atom.A &&
 		htmlnode.FindDescendant(node, atom.Img) != nil && htmlnode.FindDescendant(node, atom.A) != nil
+}
+
+// isLeadingDate finds the date that Bitrix prints inline, right before the first sentence.
+func isLeadingDate(node *html.Node) bool {
+	if node.NextSibling == nil || node.NextSibling.Type != html.TextNode || !strings.Contains(htmlnode.GetNameWords(node), "-date-") {
+		return false
+	}
+	first, _ := utf8.DecodeRuneInString(strings.TrimSpace(node.NextSibling.Data))
+	return unicode.IsUpper(first) && !htmlnode.IsVisibleText(node.PrevSibling)
 }
 
 func isHeadlineOrMain(node *html.Node) bool {

@@ -56,13 +56,14 @@ func GetText(node *html.Node) string {
 func IsInSentence(node *html.Node) bool {
 	switch node.DataAtom {
 	case atom.A, atom.Span, atom.Strong, atom.B, atom.Em, atom.I, atom.Time:
-		return isVisibleText(node.PrevSibling) || isVisibleText(node.NextSibling)
+		return IsVisibleText(node.PrevSibling) || IsVisibleText(node.NextSibling)
 	default:
 		return false
 	}
 }
 
-func isVisibleText(node *html.Node) bool {
+// IsVisibleText reports whether node, which may be nil, is text other than white space.
+func IsVisibleText(node *html.Node) bool {
 	return node != nil && node.Type == html.TextNode && strings.TrimSpace(node.Data) != ""
 }
 
