@@ -15,13 +15,15 @@ export type TabParamList = {
   Bookmarks: undefined;
 };
 
+export type FeedSettingsSection = 'rubrics' | 'publishers' | 'appearance';
+
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Article: { articleId: string };
   /** `filterId` edits a saved filter; `includeTags` prefills a new one. */
   FilterEditor: { filterId?: string; includeTags?: string[] } | undefined;
-  FeedSettings: undefined;
+  FeedSettings: { section: FeedSettingsSection } | undefined;
   AppSettings: undefined;
   Feedback: undefined;
   Licences: undefined;

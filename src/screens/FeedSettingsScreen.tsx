@@ -8,13 +8,12 @@ import { PublisherSettings } from '@/components/settings/PublisherSettings';
 import { RubricSettings } from '@/components/settings/RubricSettings';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { FeedSettingsSection, RootScreenProps } from '@/navigation/routes';
 
-type Section = 'rubrics' | 'publishers' | 'appearance';
-
-export function FeedSettingsScreen(): ReactElement {
+export function FeedSettingsScreen({ route }: RootScreenProps<'FeedSettings'>): ReactElement {
   const { t } = useLingui();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const [section, setSection] = useState<Section>('rubrics');
+  const [section, setSection] = useState<FeedSettingsSection>(route.params?.section ?? 'rubrics');
 
   return (
     <FormScreen title={t`Feed settings`} scrollRef={scrollRef}>
