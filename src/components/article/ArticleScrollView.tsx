@@ -47,6 +47,8 @@ export function ArticleScrollView({
       <ScrollView
         ref={scrollViewRef}
         testID="article-scroll-view"
+        // Android focuses selectable text on a tap, which would scroll to the edge of the block.
+        scrollsChildToFocus={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => {
           updateProgress(nativeEvent);

@@ -48,11 +48,12 @@ export function ArticleView({ articleId, hasBackButton }: ArticleViewProps): Rea
 
   function renderContent(): ReactElement {
     if (card) {
+      const isOriginalPrimary = ['unavailable', 'pending', 'missing'].includes(status);
       return (
         <>
           <ArticleHeader card={card} blocks={blocks} />
           <View className={status === 'ready' ? 'mb-7' : 'mb-3'}>{renderBody(card)}</View>
-          <ArticleFooter card={card} isOriginalPrimary={status === 'unavailable'} />
+          <ArticleFooter card={card} isOriginalPrimary={isOriginalPrimary} />
         </>
       );
     }

@@ -24,7 +24,7 @@ export function useBodyNotice(status: NoticeStatus): BodyNotice {
         tone: 'accent',
         title: t`Preparing the full text`,
         description: t`It usually takes a minute and appears here by itself.`,
-        canRetry: true,
+        canRetry: false,
       };
     case 'unavailable':
       return {
