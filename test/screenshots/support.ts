@@ -18,6 +18,8 @@ interface ScreenshotFixtures {
 
 // Covers the slowest transition: a sheet's slide, then an image's fade.
 const TRANSITION_DURATION_MS = 450;
+// A phone draws no focus ring around a text field.
+const HIDDEN_FOCUS_RING_CSS = ':focus-visible { outline: none }';
 
 async function waitForImages(page: Page) {
   await page.waitForFunction(() =>
@@ -41,7 +43,7 @@ export const test = phoneTest.extend<ScreenshotFixtures>({
       await waitForImages(page);
       await page.waitForTimeout(TRANSITION_DURATION_MS);
       const file = path.join(REPOSITORY_DIRECTORY, 'screenshots', project.name, `${name}.png`);
-      await page.screenshot({ path: file });
+      await page.screenshot({ path: file, style: HIDDEN_FOCUS_RING_CSS });
     }),
 });
 
