@@ -5,6 +5,7 @@ import (
 	"crypto/sha256"
 	"encoding/hex"
 	"errors"
+	"fmt"
 	"math/rand/v2"
 	"strings"
 	"time"
@@ -37,6 +38,9 @@ func (c *Collector) pollFeed(ctx context.Context, publisher catalog.Publisher) e
 	case errors.Is(ctx.Err(), context.Canceled):
 		// A shutdown is not the feed's failure. The poll is repeated when its lease ends.
 		return ctx.Err()
+	case errors.Is(err, fetcher.ErrOverloaded):
+		// Neither is the backlog of a first start, when every feed is due at once.
+		return err
 	case err != nil:
 		c.logger.Warn("feed poll failed", "publisherId", publisher.ID, "error", err)
 		feed = c.markFailure(feed, err)
@@ -63,7 +67,7 @@ func (c *Collector) readFeed(ctx context.Context, publisher catalog.Publisher, f
 	if documentHash := hashDocument(response); documentHash != feed.DocumentHash {
 		// The slot is taken after the download, so a slow outlet holds none.
 		if err := c.parseSlots.Acquire(ctx, 1); err != nil {
-			return feed, err
+			return feed, fmt.Errorf("%w: %w", fetcher.ErrOverloaded, err)
 		}
 		defer c.parseSlots.Release(1)
 		now := c.now()

@@ -10,6 +10,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"hortai/server/internal/fetcher"
 )
 
 func TestPollWaitsForThePollInterval(t *testing.T) {
@@ -44,6 +46,23 @@ func TestPollBacksOffExponentiallyUpToAnHour(t *testing.T) {
 	}
 
 	assert.Equal(t, []float64{5, 10, 20, 40, 60, 60}, actualMinutes)
+}
+
+func TestPollDoesNotCountABacklogAsTheFeedsFailure(t *testing.T) {
+	const largeFeedURL = "https://large.example/feed.xml"
+	f := newFixture(t, feedPublisher)
+	f.outlets.SetBody(largeFeedURL, "text/xml", make([]byte, fetcher.MaxFeedSize))
+	largeFeed, err := f.collector.fetcher.FetchFeed(t.Context(), largeFeedURL, fetcher.Validators{})
+	require.NoError(t, err)
+	defer largeFeed.Release()
+	f.outlets.SetBody(feedPublisher.FeedURL, "text/xml", renderFeed(f.now))
+	ctx, cancel := context.WithTimeout(t.Context(), 3*time.Second)
+	defer cancel()
+
+	err = f.collector.pollFeed(ctx, feedPublisher)
+
+	require.ErrorIs(t, err, fetcher.ErrOverloaded)
+	assert.Zero(t, f.getOnlyFeed().FailureCount)
 }
 
 func TestPollResetsTheFailureCountAndKeepsTheLastError(t *testing.T) {

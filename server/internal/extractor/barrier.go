@@ -75,7 +75,7 @@ func hasBarrier(root *html.Node) bool {
 
 func hasContinuationNotice(node *html.Node) bool {
 	if node.Type == html.TextNode {
-		return len(node.Data) <= maxNoticeSize && containsAny(strings.ToLower(node.Data), continuationPhrases)
+		return len(node.Data) <= maxNoticeSize && plaintext.ContainsAny(strings.ToLower(node.Data), continuationPhrases)
 	}
 	if node.DataAtom == atom.Script || node.DataAtom == atom.Template || node.DataAtom == atom.Noscript || sanitizer.IsHidden(node) {
 		return false
@@ -98,7 +98,7 @@ func isArticleText(text string, isRestricted bool) bool {
 		return true
 	}
 	text = strings.ReplaceAll(strings.ToLower(text), "’", "'")
-	if length <= maxTeaserLength && (isRestricted || plaintext.EndsWithCut(text) || containsAny(text, barrierPhrases)) {
+	if length <= maxTeaserLength && (isRestricted || plaintext.EndsWithCut(text) || plaintext.ContainsAny(text, barrierPhrases)) {
 		return false
 	}
 	return !strings.Contains(text, "cookie") || countPhrases(text, consentPhrases) < minConsentPhraseCount
@@ -113,7 +113,7 @@ func isUnrelated(text, subject string) bool {
 			stems = append(stems, string(letters[:stemLength]))
 		}
 	}
-	return len(stems) >= minStemCount && utf8.RuneCountInString(text) <= maxTeaserLength && !containsAny(strings.ToLower(text), stems)
+	return len(stems) >= minStemCount && utf8.RuneCountInString(text) <= maxTeaserLength && !plaintext.ContainsAny(strings.ToLower(text), stems)
 }
 
 func countPhrases(text string, phrases []string) int {

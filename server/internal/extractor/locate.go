@@ -11,6 +11,7 @@ import (
 	"golang.org/x/net/html/atom"
 
 	"hortai/server/internal/htmlnode"
+	"hortai/server/internal/plaintext"
 	"hortai/server/internal/sanitizer"
 )
 
@@ -101,7 +102,7 @@ func findDeclaredBody(root, container *html.Node, lengths textLengths) *html.Nod
 }
 
 func isDeclaredBody(node *html.Node) bool {
-	return htmlnode.GetAttribute(node, "itemprop") == "articleBody" || containsAny(htmlnode.GetNameWords(node), declaredBodyNames)
+	return htmlnode.GetAttribute(node, "itemprop") == "articleBody" || plaintext.ContainsAny(htmlnode.GetNameWords(node), declaredBodyNames)
 }
 
 func findContainer(root *html.Node, lengths textLengths) *html.Node {

@@ -11,6 +11,7 @@ import (
 	"golang.org/x/net/html/atom"
 
 	"hortai/server/internal/htmlnode"
+	"hortai/server/internal/plaintext"
 	"hortai/server/internal/sanitizer"
 )
 
@@ -43,7 +44,7 @@ func pruneDocument(root *html.Node, baseURL *url.URL) {
 	removeNodes(findOutermost(root, func(node *html.Node) bool { return isInvisible(node, baseURL) }))
 	// Comments go first, because a long thread would outweigh the article's own wrapper.
 	removeNodes(findOutermost(root, func(node *html.Node) bool {
-		return containsAny(htmlnode.GetNameWords(node), commentNames) && !isDeclaredBody(node) && !hasElement(node, isHeadlineOrMain)
+		return plaintext.ContainsAny(htmlnode.GetNameWords(node), commentNames) && !isDeclaredBody(node) && !hasElement(node, isHeadlineOrMain)
 	}))
 	removeHiddenElements(root)
 	removePeripheralElements(root, baseURL)
@@ -113,7 +114,7 @@ func isPeripheral(node *html.Node, baseURL *url.URL) bool {
 		return true
 	}
 	return isLinkPopup(node) || sanitizer.HasBoilerplateName(nameWords) || slices.Contains(layoutRoles, htmlnode.GetAttribute(node, "role")) ||
-		(containsAny(nameWords, layoutNames) && !sanitizer.IsCaption(node))
+		(plaintext.ContainsAny(nameWords, layoutNames) && !sanitizer.IsCaption(node))
 }
 
 // isLinkPopup finds the card that a style sheet shows over a linked name: an inline element
@@ -140,8 +141,4 @@ func isHeadlineOrMain(node *html.Node) bool {
 // hasElement reports whether node or one of its descendants matches.
 func hasElement(node *html.Node, isMatch func(*html.Node) bool) bool {
 	return isMatch(node) || len(findOutermost(node, isMatch)) > 0
-}
-
-func containsAny(text string, parts []string) bool {
-	return text != "" && slices.ContainsFunc(parts, func(part string) bool { return strings.Contains(text, part) })
 }

@@ -52,7 +52,7 @@ func listTagLinkTexts(root *html.Node) []string {
 		if !isAfterHeadline || node.DataAtom == atom.A {
 			continue
 		}
-		if nameWords := htmlnode.GetNameWords(node); !strings.Contains(nameWords, "-tags-") || containsAny(nameWords, []string{"-popular-", "-cloud-", "-top-", "-hot-"}) {
+		if nameWords := htmlnode.GetNameWords(node); !strings.Contains(nameWords, "-tags-") || plaintext.ContainsAny(nameWords, []string{"-popular-", "-cloud-", "-top-", "-hot-"}) {
 			continue
 		}
 		var texts []string

@@ -42,7 +42,7 @@ func newLoopbackFetcher() *Fetcher {
 }
 
 func TestTransportDoesNotConnectToARejectedAddress(t *testing.T) {
-	serverURL := startServer(t, func(http.ResponseWriter, *http.Request) { t.Error("the server got a request") })
+	serverURL := startServer(t, func(http.ResponseWriter, *http.Request) { t.Error("the server received a request") })
 
 	_, err := New(NewTransport(IsPublicAddress)).FetchImage(t.Context(), serverURL)
 
@@ -50,7 +50,7 @@ func TestTransportDoesNotConnectToARejectedAddress(t *testing.T) {
 }
 
 func TestTransportAppliesThePolicyToARedirectTarget(t *testing.T) {
-	targetURL := startServer(t, func(http.ResponseWriter, *http.Request) { t.Error("the target got a request") })
+	targetURL := startServer(t, func(http.ResponseWriter, *http.Request) { t.Error("the target received a request") })
 	serverURL := startServer(t, http.RedirectHandler(targetURL, http.StatusFound).ServeHTTP)
 	var dialCount atomic.Int32
 	allowFirstDial := func(netip.Addr) bool { return dialCount.Add(1) == 1 }

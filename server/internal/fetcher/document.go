@@ -39,7 +39,7 @@ func (f *Fetcher) fetchDocument(client *http.Client, request *http.Request, maxS
 
 	weight := min(max(info.Size(), minDocumentWeight), documentBudget)
 	if err := f.documentBytes.Acquire(request.Context(), weight); err != nil {
-		return Response{}, fmt.Errorf("wait for memory to load %s: %w", request.URL.Redacted(), err)
+		return Response{}, fmt.Errorf("load %s: %w: %w", request.URL.Redacted(), ErrOverloaded, err)
 	}
 	response.release = sync.OnceFunc(func() { f.documentBytes.Release(weight) })
 	response.Body = make([]byte, info.Size())

@@ -32,7 +32,7 @@ func TestFetchLoadsNoDocumentWhileTheBudgetIsSpent(t *testing.T) {
 
 		_, err := fetcher.FetchFeed(ctx, feedURL, Validators{})
 
-		assert.ErrorContains(t, err, "wait for memory")
+		assert.ErrorIs(t, err, ErrOverloaded)
 	})
 }
 

@@ -20,6 +20,8 @@ var (
 	ErrTooLarge = errors.New("response body is too large")
 	// ErrTooManyRedirects reports a redirect loop or an overlong redirect chain.
 	ErrTooManyRedirects = fmt.Errorf("more than %d redirects", maxRedirectCount)
+	// ErrOverloaded reports a downloaded document that waited too long for its turn. It is no fault of the outlet.
+	ErrOverloaded = errors.New("too many documents are waiting to be processed")
 	// ErrDisallowed reports a page that the outlet's robots.txt excludes.
 	ErrDisallowed = errors.New("disallowed by robots.txt")
 )

@@ -157,3 +157,8 @@ func SplitKeywords(list string) []string {
 	}
 	return keywords
 }
+
+// ContainsAny reports whether text contains one of parts.
+func ContainsAny(text string, parts []string) bool {
+	return text != "" && slices.ContainsFunc(parts, func(part string) bool { return strings.Contains(text, part) })
+}

@@ -9,6 +9,7 @@ import (
 	"golang.org/x/net/html/atom"
 
 	"hortai/server/internal/htmlnode"
+	"hortai/server/internal/plaintext"
 )
 
 const (
@@ -25,7 +26,7 @@ const (
 // HasBoilerplateName reports whether nameWords, from htmlnode.GetNameWords, mark an element as an
 // advertisement, related links, a subscription form, comments or sharing buttons.
 func HasBoilerplateName(nameWords string) bool {
-	return containsAny(nameWords, boilerplateNames)
+	return plaintext.ContainsAny(nameWords, boilerplateNames)
 }
 
 // isBoilerplateBox spares a link within a sentence, and a wrapper of the whole text such as class="post has-share-bar".

@@ -215,7 +215,7 @@ func IsHidden(node *html.Node) bool {
 	if htmlnode.HasAttribute(node, "hidden") {
 		return true
 	}
-	if containsAny(htmlnode.GetAttribute(node, "class"), screenReaderClasses) {
+	if plaintext.ContainsAny(htmlnode.GetAttribute(node, "class"), screenReaderClasses) {
 		return true
 	}
 	inlineStyle := strings.ToLower(strings.ReplaceAll(htmlnode.GetAttribute(node, "style"), " ", ""))

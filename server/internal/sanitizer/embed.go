@@ -10,6 +10,7 @@ import (
 	"golang.org/x/net/html/atom"
 
 	"hortai/server/internal/htmlnode"
+	"hortai/server/internal/plaintext"
 	"hortai/server/internal/weburl"
 )
 
@@ -39,7 +40,7 @@ var (
 // when node is no embed.
 func FindEmbedURL(node *html.Node, baseURL *url.URL) string {
 	embedURL := weburl.Resolve(baseURL, findEmbedReference(node))
-	if embedURL == "" || containsAny(embedURL, nonEditorialFrameParts) || isIconSize(node, "width") {
+	if embedURL == "" || plaintext.ContainsAny(embedURL, nonEditorialFrameParts) || isIconSize(node, "width") {
 		return ""
 	}
 	if _, query, isPlugin := strings.Cut(embedURL, "facebook.com/plugins/"); isPlugin {

@@ -102,7 +102,7 @@ func listFallbackReferences(image *html.Node) []string {
 
 func (c *converter) convertImage(node *html.Node) {
 	alt := plaintext.Clean(htmlnode.GetAttribute(node, "alt"))
-	if containsAny(htmlnode.GetNameWords(node), []string{"-emoji-", "-smiley-"}) {
+	if plaintext.ContainsAny(htmlnode.GetNameWords(node), []string{"-emoji-", "-smiley-"}) {
 		c.addText(alt)
 		return
 	}
@@ -138,7 +138,7 @@ func ParseNoscriptImages(noscript *html.Node) []*html.Node {
 
 // isFigure also recognizes a div that is named for the image it holds beside a short text.
 func isFigure(node *html.Node, nameWords string) bool {
-	return node.DataAtom == atom.Figure || (node.DataAtom == atom.Div && containsAny(nameWords, figureNames) &&
+	return node.DataAtom == atom.Figure || (node.DataAtom == atom.Div && plaintext.ContainsAny(nameWords, figureNames) &&
 		hasShortText(node, maxUnmarkedCaptionLength) && htmlnode.FindDescendant(node, atom.Img) != nil)
 }
 
@@ -187,7 +187,7 @@ func IsCaption(node *html.Node) bool {
 }
 
 func isCaption(node *html.Node, nameWords string) bool {
-	return (node.DataAtom == atom.Figcaption || containsAny(nameWords, captionNames)) &&
+	return (node.DataAtom == atom.Figcaption || plaintext.ContainsAny(nameWords, captionNames)) &&
 		node.DataAtom != atom.Img && hasShortText(node, maxCaptionLength) && htmlnode.FindDescendant(node, atom.Img) == nil
 }
 

@@ -81,15 +81,15 @@ func isNotice(spans line, text string, offset int) bool {
 		_, tail := spans.splitAt(offset)
 		return isLabelledTeaser(sentence, tail)
 	}
-	return hasAnyPrefix(sentence, footerPrefixes) && containsAny(sentence, footerPhrases)
+	return hasAnyPrefix(sentence, footerPrefixes) && plaintext.ContainsAny(sentence, footerPhrases)
 }
 
 func isAppeal(sentence string) bool {
 	words := " " + strings.Map(replaceNonLetter, sentence) + " "
-	if containsAny(words, editorialWords) {
+	if plaintext.ContainsAny(words, editorialWords) {
 		return false
 	}
-	return (hasAnyPrefix(sentence, appealVerbs) && containsAny(words, appealObjects)) ||
+	return (hasAnyPrefix(sentence, appealVerbs) && plaintext.ContainsAny(words, appealObjects)) ||
 		(hasAnyPrefix(sentence, appealLeadIns) && lateAppealPattern.MatchString(sentence))
 }
 
@@ -142,8 +142,4 @@ func replaceNonLetter(character rune) rune {
 
 func hasAnyPrefix(text string, prefixes []string) bool {
 	return slices.ContainsFunc(prefixes, func(prefix string) bool { return strings.HasPrefix(text, prefix) })
-}
-
-func containsAny(text string, parts []string) bool {
-	return text != "" && slices.ContainsFunc(parts, func(part string) bool { return strings.Contains(text, part) })
 }
