@@ -48,6 +48,7 @@ export const homeScreenFixtures: Fixtures<
   { server: TestServer }
 > = {
   previewHtml: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here
     async ({}, provide) => provide(await buildPreviewPage()),
     { scope: 'worker', timeout: 180_000 },
   ],
