@@ -11,16 +11,12 @@ import { SettingsRow } from '@/components/settings/SettingsRow';
 import { ThemeSettings } from '@/components/settings/ThemeSettings';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Text } from '@/components/ui/Text';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import type { RootScreenProps } from '@/navigation/routes';
 
-// Each language has its own name, so a reader finds theirs from any interface language.
-const LANGUAGE_OPTIONS = [
-  { value: 'uk', label: 'Українська' },
-  { value: 'en', label: 'English' },
-  { value: 'ru', label: 'Русский' },
-] as const;
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function AppSettingsScreen({ navigation }: RootScreenProps<'AppSettings'>): ReactElement {
   const { t } = useLingui();

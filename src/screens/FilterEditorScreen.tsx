@@ -116,7 +116,7 @@ export function FilterEditorScreen({
         </>
       }
     >
-      <FilterNameFields control={form.control} />
+      <FilterNameFields control={form.control} onFocus={() => scrollToSection('name')} />
       {TAG_FIELD_NAMES.map((name) => (
         <View key={name} onLayout={(event) => recordOffset(name, event)}>
           {/* Scrolling on focus leaves room for the suggestions above the keyboard. */}

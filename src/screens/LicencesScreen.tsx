@@ -29,7 +29,7 @@ export function LicencesScreen(): ReactElement {
       <SettingsRow
         key={entry.name}
         label={entry.name}
-        value={entry.licence}
+        description={entry.licence}
         onPress={() => setOpenEntry(entry)}
       />
     ));

@@ -41,7 +41,7 @@ export function FeedbackTypePicker({ value, onChange }: FeedbackTypePickerProps)
           >
             <IconCircle icon={icon} tint={tint} />
             <Text
-              size="small"
+              size="caption"
               weight="semibold"
               tone={isSelected ? 'accent' : 'primary'}
               className="text-center"

@@ -12,8 +12,13 @@ import { countCodePoints } from '@/utils/text';
 
 import { useFilterErrorMessage } from './useFilterErrorMessage';
 
+interface FilterNameFieldsProps {
+  control: Control<FilterDraft>;
+  onFocus: () => void;
+}
+
 /** The two fields that decide how the filter's chip looks: its name and whether it is pinned. */
-export function FilterNameFields({ control }: { control: Control<FilterDraft> }): ReactElement {
+export function FilterNameFields({ control, onFocus }: FilterNameFieldsProps): ReactElement {
   const { t } = useLingui();
   const { field: name, fieldState } = useController({ control, name: 'name' });
   const { field: pinned } = useController({ control, name: 'pinned' });
@@ -28,6 +33,7 @@ export function FilterNameFields({ control }: { control: Control<FilterDraft> })
         enterKeyHint="done"
         counter={{ count: countCodePoints(name.value.trim()), limit: MAX_FILTER_NAME_LENGTH }}
         error={error}
+        onFocus={onFocus}
       />
       <SettingsGroup>
         <SwitchRow

@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 
 import type { FilterCriteria } from '@/domain/filters';
-import { usePublishers, useRubrics } from '@/hooks/useSources';
+import { useSortedPublishers } from '@/hooks/useSortedPublishers';
+import { useRubrics } from '@/hooks/useSources';
 
 import type { Choice } from './ChoiceField';
 
@@ -17,7 +18,7 @@ interface FilterChoices {
 export function useFilterChoices(storedCriteria: FilterCriteria): FilterChoices {
   const { t } = useLingui();
   const rubrics = useRubrics().map((rubric) => ({ ...rubric, name: rubric.title }));
-  const publishers = usePublishers();
+  const publishers = useSortedPublishers();
 
   function listChoices(
     options: (Choice & { isEnabled: boolean })[],

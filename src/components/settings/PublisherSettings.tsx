@@ -12,7 +12,8 @@ import { LANGUAGES, type Language } from '@/domain/language';
 import { normalizeTag } from '@/domain/tags';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useSettings';
-import { usePublishers, type PublisherOption } from '@/hooks/useSources';
+import { useSortedPublishers } from '@/hooks/useSortedPublishers';
+import type { PublisherOption } from '@/hooks/useSources';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { SettingsGroup } from './SettingsGroup';
@@ -106,7 +107,7 @@ function PublisherGroup({ language, publishers }: PublisherGroupProps): ReactEle
 
 export function PublisherSettings(): ReactElement {
   const { t } = useLingui();
-  const publishers = usePublishers();
+  const publishers = useSortedPublishers();
   const [searchText, setSearchText] = useState('');
   if (publishers.length === 0) return <PublishersPlaceholder />;
 

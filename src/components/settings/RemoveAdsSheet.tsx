@@ -93,7 +93,9 @@ export function RemoveAdsSheet({ onClose }: { onClose: () => void }): ReactEleme
         </View>
         {notice && <Banner icon={notice.icon} tone={notice.tone} title={t(notice.message)} />}
         <View className="gap-2">
-          {!isOwned && (
+          {isOwned ? (
+            <Button label={t`Done`} onPress={onClose} />
+          ) : (
             <Button
               label={t`Buy`}
               isBusy={pendingOperation === 'purchase'}

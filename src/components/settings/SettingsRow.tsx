@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/theme/ThemeContext';
+import { isPresent } from '@/utils/collections';
 
 import { RowLabel } from './RowLabel';
 
@@ -12,6 +13,7 @@ export const ROW_CLASS_NAME =
 interface SettingsRowProps {
   leading?: ReactElement;
   label: string;
+  description?: string;
   value?: string;
   hasChevron?: boolean;
   onPress: () => void;
@@ -20,6 +22,7 @@ interface SettingsRowProps {
 export function SettingsRow({
   leading,
   label,
+  description,
   value,
   hasChevron = true,
   onPress,
@@ -28,12 +31,12 @@ export function SettingsRow({
   return (
     <Pressable
       role="button"
-      aria-label={value ? `${label}, ${value}` : label}
+      aria-label={[label, description, value].filter(isPresent).join(', ')}
       onPress={onPress}
       className={`${ROW_CLASS_NAME} active:bg-surface-muted`}
     >
       {leading}
-      <RowLabel label={label} value={value} />
+      <RowLabel label={label} description={description} value={value} />
       {hasChevron && (
         <View className="-ml-2">
           <Icon name="chevron-right" size={18} color={colors.textSecondary} />
