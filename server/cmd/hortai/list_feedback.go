@@ -1,7 +1,6 @@
 package main
 
 import (
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -54,8 +53,5 @@ func listFeedback(command *cobra.Command, limit int) error {
 		}
 	}
 	// JSON escapes the control characters of a reader's text, which a terminal would interpret.
-	encoder := json.NewEncoder(command.OutOrStdout())
-	encoder.SetIndent("", "  ")
-	encoder.SetEscapeHTML(false)
-	return encoder.Encode(output)
+	return writeJSON(command.OutOrStdout(), output)
 }
