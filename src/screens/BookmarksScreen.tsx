@@ -55,7 +55,8 @@ export function BookmarksScreen(): ReactElement {
   const renderRow = useCallback(
     ({ item: card }: ListRenderItemInfo<ArticleCard>) => (
       <ListCell>
-        <BookmarkRow card={card} onLongPress={setSheetCard} />
+        {/* A recycled cell must not inherit the swipe state of a removed row. */}
+        <BookmarkRow key={card.id} card={card} onLongPress={setSheetCard} />
       </ListCell>
     ),
     [],

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { normalizeTag } from '@/domain/tags';
-import { usePublishers } from '@/hooks/useSources';
+import { useSortedPublishers } from '@/hooks/useSortedPublishers';
 import type { PublishersStackParamList } from '@/navigation/routes';
 
 interface PublisherResultsProps {
@@ -23,14 +23,14 @@ interface PublisherResultsProps {
 function PublisherResults({ searchText, onSelect }: PublisherResultsProps): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const publishers = usePublishers();
+  const publishers = useSortedPublishers();
   const query = normalizeTag(searchText);
   const matches = publishers.filter(
     ({ name, isEnabled }) => isEnabled && normalizeTag(name).includes(query),
   );
   const settingsAction = {
     label: t`Choose publishers`,
-    onPress: () => navigation.navigate('FeedSettings'),
+    onPress: () => navigation.navigate('FeedSettings', { section: 'publishers' }),
   };
 
   if (publishers.length === 0) return <MissingCatalogState />;

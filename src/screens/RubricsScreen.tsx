@@ -42,7 +42,7 @@ const RubricPage = memo(function RubricPage({ rubricId, isActive }: RubricPagePr
             description={t`Your publishers have not covered it lately. Others may have.`}
             action={{
               label: t`Choose publishers`,
-              onPress: () => navigation.navigate('FeedSettings'),
+              onPress: () => navigation.navigate('FeedSettings', { section: 'publishers' }),
             }}
           />
         }

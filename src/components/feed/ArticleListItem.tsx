@@ -21,6 +21,7 @@ import { useCardActions } from './useCardActions';
 interface ArticleListItemProps {
   card: ArticleCard;
   variant: CardVariant;
+  isDisabled?: boolean;
   onLongPress: (card: ArticleCard) => void;
 }
 
@@ -28,6 +29,7 @@ interface ArticleListItemProps {
 export const ArticleListItem = memo(function ArticleListItem({
   card,
   variant,
+  isDisabled = false,
   onLongPress,
 }: ArticleListItemProps): ReactElement {
   const { t, i18n } = useLingui();
@@ -64,6 +66,7 @@ export const ArticleListItem = memo(function ArticleListItem({
       aria-selected={isSelected}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={handleAccessibilityAction}
+      disabled={isDisabled}
       onPress={() => openArticle(card.id)}
       onLongPress={handleLongPress}
     >

@@ -104,6 +104,7 @@ export function ArticleListView({
         onScroll={handleScroll}
         onCommitLayoutEffect={handleLayoutCommit}
         contentContainerStyle={{ flexGrow: 1 }}
+        scrollsToTop={isActive}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

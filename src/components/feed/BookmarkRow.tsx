@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -46,6 +46,8 @@ interface BookmarkRowProps {
 
 export function BookmarkRow({ card, onLongPress }: BookmarkRowProps): ReactElement {
   const removeBookmark = useRemoveBookmark();
+  // The release that ends a swipe must not count as a press of the card.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleSwipe(): void {
     playLightHaptic();
@@ -54,15 +56,20 @@ export function BookmarkRow({ card, onLongPress }: BookmarkRowProps): ReactEleme
 
   return (
     <Swipeable
-      // A recycled cell must not inherit the open state of a removed row.
-      key={card.id}
       rightThreshold={REMOVE_DISTANCE}
       overshootRight={false}
       containerStyle={{ overflow: 'visible' }}
       renderRightActions={(_progress, translation) => <RemoveIndicator translation={translation} />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={handleSwipe}
     >
-      <ArticleListItem card={card} variant="compact" onLongPress={onLongPress} />
+      <ArticleListItem
+        card={card}
+        variant="compact"
+        isDisabled={isSwiping}
+        onLongPress={onLongPress}
+      />
     </Swipeable>
   );
 }

@@ -24,20 +24,21 @@ export function NewArticlesButton({
 }: NewArticlesButtonProps): ReactElement {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const label = t`${plural(count, { one: '# new', other: '# new' })}`;
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: visibleHeaderHeight.get() }],
   }));
 
   return (
     <Animated.View style={[{ position: 'absolute', top: 2, alignSelf: 'center' }, offsetStyle]}>
-      <ScalePressable aria-live="polite" onPress={onPress} className="py-1">
+      <ScalePressable aria-label={label} aria-live="polite" onPress={onPress} className="py-1">
         <View
           className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-accent px-4 py-1"
           style={{ boxShadow: FLOATING_SHADOW }}
         >
           <Icon name="arrow-up" size={16} color={colors.onAccent} />
           <Text size="small" weight="bold" tone="onAccent">
-            {t`${plural(count, { one: '# new', other: '# new' })}`}
+            {label}
           </Text>
         </View>
       </ScalePressable>

@@ -1,20 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
-import * as WebBrowser from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { Text } from '@/components/ui/Text';
+import { useOpenLink } from '@/components/ui/useOpenLink';
 import type { Sponsor } from '@/domain/sources';
 import { useSetting } from '@/hooks/useSettings';
 import { useTheme } from '@/theme/ThemeContext';
-import { logError } from '@/utils/logError';
 
 /** Filled and labelled whatever the divider setting, so that it never passes for an article. */
 export function SponsorCard({ sponsor }: { sponsor: Sponsor }): ReactElement {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const openLink = useOpenLink();
   const language = useSetting('language');
   const showDividers = useSetting('showDividers');
   const label = t`Sponsored`;
@@ -25,7 +25,7 @@ export function SponsorCard({ sponsor }: { sponsor: Sponsor }): ReactElement {
     <ScalePressable
       role="link"
       aria-label={[label, sponsor.advertiser, title, text].join(', ')}
-      onPress={() => void WebBrowser.openBrowserAsync(sponsor.link).catch(logError)}
+      onPress={() => openLink(sponsor.link)}
       className={showDividers ? '' : 'px-3 py-2'}
     >
       <View className="gap-1 rounded-card bg-surface-muted px-4 py-3.5">

@@ -1,14 +1,17 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { FeedRow } from '@/domain/feedRows';
 
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
+
 export interface ListScroll {
   listRef: RefObject<FlashListRef<FeedRow> | null>;
   visibleHeaderHeight: SharedValue<number>;
-  handleScroll(): void;
+  handleScroll(event: ScrollEvent): void;
   handleLayoutCommit(): void;
 }
 
@@ -16,33 +19,36 @@ export interface ListScroll {
 export function useListScroll(generation: number, isActive: boolean): ListScroll {
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const headerHeight = useRef(0);
+  const scrollOffset = useRef(0);
   const visibleHeaderHeight = useSharedValue(0);
 
   useScrollToTop(useMemo(() => (isActive ? listRef : { current: null }), [isActive]));
   useEffect(() => {
+    scrollOffset.current = 0;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [generation]);
 
-  function handleScroll(): void {
-    const offset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
-    visibleHeaderHeight.set(Math.max(headerHeight.current - offset, 0));
+  function updateVisibleHeaderHeight(): void {
+    visibleHeaderHeight.set(Math.max(headerHeight.current - scrollOffset.current, 0));
+  }
+
+  function handleScroll({ nativeEvent }: ScrollEvent): void {
+    scrollOffset.current = nativeEvent.contentOffset.y;
+    updateVisibleHeaderHeight();
   }
 
   // FlashList keeps the position when rows above it change size, but not when the header does,
   // as it does with the offline banner.
   function handleLayoutCommit(): void {
-    const list = listRef.current;
-    if (list === null) return;
     const previousHeight = headerHeight.current;
-    const offset = list.getAbsoluteLastScrollOffset();
-    headerHeight.current = list.getFirstItemOffset();
-    if (headerHeight.current !== previousHeight && offset > previousHeight) {
-      list.scrollToOffset({
-        offset: offset + headerHeight.current - previousHeight,
-        animated: false,
-      });
+    headerHeight.current = listRef.current?.getFirstItemOffset() ?? previousHeight;
+    const growth = headerHeight.current - previousHeight;
+    // Measurements differ by fractions of a point, and a correction would stop a fling.
+    if (Math.abs(growth) >= 1 && scrollOffset.current > previousHeight) {
+      scrollOffset.current += growth;
+      listRef.current?.scrollToOffset({ offset: scrollOffset.current, animated: false });
     }
-    handleScroll();
+    updateVisibleHeaderHeight();
   }
 
   return { listRef, visibleHeaderHeight, handleScroll, handleLayoutCommit };

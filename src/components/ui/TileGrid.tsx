@@ -8,9 +8,10 @@ interface TileGridProps extends PropsWithChildren {
 
 /** Equal columns for its own width. A tile that grows takes the height of its row. */
 export function TileGrid({ minTileWidth, children }: TileGridProps): ReactElement {
-  const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width);
-  const columnCount = Math.max(Math.floor(width / (minTileWidth * window.fontScale)), 1);
+  const { fontScale } = useWindowDimensions();
+  // Until the first layout, the two columns of a phone.
+  const [width, setWidth] = useState(2 * minTileWidth);
+  const columnCount = Math.max(Math.floor(width / (minTileWidth * fontScale)), 1);
 
   return (
     <View
