@@ -72,7 +72,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       >
         <View
           onAccessibilityEscape={slideOut}
-          className="rounded-t-group bg-surface"
+          className="rounded-t-group border border-b-0 border-border bg-surface"
           style={{ maxHeight: height - insets.top - TOP_MARGIN }}
         >
           <GestureDetector gesture={dragGesture}>
