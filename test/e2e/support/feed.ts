@@ -56,12 +56,13 @@ export async function scrollList(page: Page, distance: number) {
 export async function scrollToFooter(page: Page, footer: Locator) {
   const titles: string[] = [];
   let previousTitles: string[] = [];
-  let isAtEnd = false;
-  while (!isAtEnd) {
-    isAtEnd = await getList(page).evaluate(
+  // A list that is still measuring its first rows is at its end too, but for one step only.
+  let stepCountAtEnd = 0;
+  while (stepCountAtEnd < 2) {
+    const isAtEnd = await getList(page).evaluate(
       (list) => list.scrollTop + list.clientHeight >= list.scrollHeight - 1,
     );
-    isAtEnd &&= await footer.isVisible();
+    stepCountAtEnd = isAtEnd && (await footer.isVisible()) ? stepCountAtEnd + 1 : 0;
     const visibleTitles = await listVisibleTitles(page);
     titles.push(...visibleTitles.filter((title) => !previousTitles.includes(title)));
     previousTitles = visibleTitles;
@@ -79,7 +80,8 @@ export async function dragLeft(page: Page, card: Locator, distance: number) {
   await card.hover();
   const box = await card.boundingBox();
   if (box === null) throw new Error('The card to drag has no bounding box');
-  const [x, y] = [box.x + box.width - 20, box.y + box.height / 2];
+  // Left of the thumbnail, on which the browser would start an image drag.
+  const [x, y] = [box.x + box.width * 0.6, box.y + box.height / 2];
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x - distance, y, { steps: 10 });
