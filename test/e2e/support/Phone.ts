@@ -73,6 +73,14 @@ export class Phone {
 
   async setAirplaneMode(isEnabled: boolean) {
     await this.page.context().setOffline(isEnabled);
+    // Each DevTools session restores its own state on navigation, so without this the app would
+    // launch in airplane mode with navigator.onLine set to true.
+    await this.session.send('Network.overrideNetworkState', {
+      offline: isEnabled,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    });
   }
 
   /** Sends the app to the background and brings it back. */
