@@ -74,7 +74,8 @@ export class ApiClient {
   async getSources(etag: string | null, signal?: AbortSignal): Promise<VersionedSources | null> {
     const headers = etag === null ? undefined : { 'If-None-Match': etag };
     const response = await this.send(getGetSourcesUrl(), { headers }, signal);
-    if (response.status === 304) return null;
+    // URLSession can answer a 304 with the 200 from its own cache.
+    if (response.status === 304 || (etag !== null && response.etag === etag)) return null;
     return { sources: parseBody(response, sourcesSchema), etag: response.etag };
   }
 

@@ -3,6 +3,7 @@ import { createBackgroundScheduler } from '@/platform/phone/backgroundScheduler'
 import { createBilling } from '@/platform/phone/billing';
 import { createClock } from '@/platform/phone/clock';
 import { createDevicePreferences } from '@/platform/phone/devicePreferences';
+import { createFetch } from '@/platform/phone/fetch';
 import { createFileStore } from '@/platform/phone/fileStore';
 import { createImageCache } from '@/platform/phone/imageCache';
 import { createKeyValueStore } from '@/platform/phone/keyValueStore';
@@ -20,7 +21,7 @@ export function createProductionServices(): AppServices {
 
   return {
     apiUrl,
-    fetch: (url, options) => fetch(url, options),
+    fetch: createFetch(),
     keyValueStore: createKeyValueStore(),
     fileStore: createFileStore(),
     imageCache: createImageCache(),

@@ -7,10 +7,13 @@ import {
 
 import type { NetworkMonitor, NetworkStatus } from '../NetworkMonitor';
 
-/** `isInternetReachable` is ignored: it depends on a probe host that a network may block. */
-function toStatus({ isConnected, type }: NetworkState): NetworkStatus {
+/**
+ * `isInternetReachable` depends on a probe host that a network may block, and on Android
+ * `isConnected` is false for a transport that expo-network does not list, such as USB tethering.
+ */
+function toStatus({ type }: NetworkState): NetworkStatus {
   return {
-    isConnected: isConnected !== false,
+    isConnected: type !== NetworkStateType.NONE,
     isWifi: type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET,
   };
 }

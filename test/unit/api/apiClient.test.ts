@@ -46,6 +46,14 @@ test('returns null for sources whose ETag is current', async () => {
   expect(await api.getSources(first?.etag ?? null)).toBeNull();
 });
 
+test('returns null when the HTTP cache of iOS turns the 304 into a 200', async () => {
+  const server = new FakeApiServer();
+  const api = new ApiClient(API_URL, (url) => server.fetch(url, {}));
+  const first = await api.getSources(null);
+
+  expect(await api.getSources(first?.etag ?? null)).toBeNull();
+});
+
 test.each([
   ['an empty title', { title: '' }],
   ['an impossible date', { publishedAt: '2027-13-45T00:00:00.000Z' }],
