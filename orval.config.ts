@@ -12,6 +12,15 @@ export default defineConfig({
   },
   schemas: {
     input,
-    output: { client: 'zod', target: './src/api/generated/hortai.zod.ts' },
+    output: {
+      client: 'zod',
+      target: './src/api/generated/hortai.zod.ts',
+      // Every schema is constructed at launch, and the app validates only responses.
+      override: {
+        zod: {
+          generate: { response: true, param: false, query: false, header: false, body: false },
+        },
+      },
+    },
   },
 });
