@@ -127,6 +127,6 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
     refresher: new Refresher({ ...shared, downloader, imageDownloader, maintenance }),
     queries,
     pager: new ListPager({ ...shared, downloader }),
-    articles: new ArticleReader({ ...shared, imageDownloader }),
+    articles: new ArticleReader({ ...shared, downloader, imageDownloader }),
   };
 }

@@ -27,9 +27,9 @@ export async function refreshInBackground(
     runtime.settings.updateSeason();
     connectivity.setNetworkStatus(await services.networkMonitor.getStatus());
     outcome = await refresher.refresh('silent');
-    if (outcome === 'succeeded') {
-      await Promise.all([imageDownloader.saveAhead(), feedback.sendQueued()]);
-    }
+    if (outcome !== 'succeeded') return;
+    await Promise.all([imageDownloader.saveAhead(), feedback.sendQueued()]);
+    await runtime.queries.saveMyFeedFirstPage();
   }
 
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -13,22 +13,30 @@ export const LAUNCH_MAINTENANCE_DELAY_MS = 1000;
 
 /** Refreshes now and on every trigger, until the returned function is called. */
 export function startRuntime(runtime: Runtime): () => void {
-  const { services, connectivity, refresher, feedback, settings, maintenance } = runtime;
+  const { services, connectivity, refresher, feedback, settings, maintenance, queries } = runtime;
   const { lifecycle, networkMonitor } = services;
+  let isStopped = false;
+  let networkEventCount = 0;
 
   function synchronize(trigger: RefreshTrigger): void {
-    if (!lifecycle.isInForeground()) return;
-    void refresher.refresh(trigger);
+    if (isStopped || !lifecycle.isInForeground()) return;
+    void refresher.restart(trigger);
     void feedback.sendQueued();
   }
 
-  async function resume(): Promise<void> {
+  async function enterForeground(): Promise<void> {
     settings.updateSeason();
-    // A suspended process receives no network events.
-    await networkMonitor
-      .getStatus()
-      .then((status) => connectivity.setNetworkStatus(status), logError);
+    // No network event arrives while the process is suspended or runs only the background task.
+    const initialEventCount = networkEventCount;
+    const status = await networkMonitor.getStatus().catch(logError);
+    // An event that arrived meanwhile is more recent than `status`.
+    if (status && networkEventCount === initialEventCount) connectivity.setNetworkStatus(status);
     synchronize('automatic');
+  }
+
+  function enterBackground(): void {
+    refresher.suppressFailureReport();
+    void queries.saveMyFeedFirstPage();
   }
 
   async function runLaunchMaintenance(): Promise<void> {
@@ -36,13 +44,18 @@ export function startRuntime(runtime: Runtime): () => void {
     await runtime.cache.preloadIndexes();
   }
 
+  function synchronizeIfIdle(trigger: RefreshTrigger): void {
+    if (!refresher.state.getState().isRefreshing) synchronize(trigger);
+  }
+
   function retryIfUnreachable(): void {
     const { isConnected, isOffline } = connectivity.state.getState();
-    if (isConnected && isOffline && !refresher.state.getState().isRefreshing) synchronize('silent');
+    if (isConnected && isOffline) synchronizeIfIdle('silent');
   }
 
   const subscriptions = [
     networkMonitor.subscribe((status) => {
+      networkEventCount += 1;
       const previous = connectivity.state.getState();
       connectivity.setNetworkStatus(status);
       const hasChanged = !previous.isConnected || previous.isWifi !== status.isWifi;
@@ -50,7 +63,14 @@ export function startRuntime(runtime: Runtime): () => void {
     }),
     lifecycle.subscribe((isInForeground) => {
       void runtime.storage.flush();
-      if (isInForeground) void resume();
+      if (isInForeground) void enterForeground();
+      else enterBackground();
+    }),
+    connectivity.state.subscribe((current, previous) => {
+      if (previous.isOffline && !current.isOffline) void feedback.sendQueued();
+    }),
+    refresher.state.subscribe(({ isRefreshing, lastOutcome }) => {
+      if (!isRefreshing && lastOutcome === 'succeeded') void queries.saveMyFeedFirstPage();
     }),
     settings.state.subscribe((current, previous) => {
       if (current.cacheLimitMb < previous.cacheLimitMb) maintenance.enforceLimits().catch(logError);
@@ -63,7 +83,7 @@ export function startRuntime(runtime: Runtime): () => void {
     }),
   ];
   const timers = [
-    setInterval(() => synchronize('automatic'), REFRESH_INTERVAL_MS),
+    setInterval(() => synchronizeIfIdle('automatic'), REFRESH_INTERVAL_MS),
     setInterval(retryIfUnreachable, UNREACHABLE_RETRY_INTERVAL_MS),
   ];
 
@@ -72,10 +92,11 @@ export function startRuntime(runtime: Runtime): () => void {
     LAUNCH_MAINTENANCE_DELAY_MS,
   );
 
-  synchronize('automatic');
+  void enterForeground();
   void runtime.purchases.detectOwnership();
 
   return () => {
+    isStopped = true;
     for (const unsubscribe of subscriptions) unsubscribe();
     for (const timer of timers) clearInterval(timer);
     clearTimeout(maintenanceTimer);

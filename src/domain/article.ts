@@ -27,11 +27,18 @@ export function toCard({ bodyHtml, bodyStatus, ...card }: Article): ArticleCard 
   return card;
 }
 
+/** A card that is bookmarked without its body is `pending`, whatever the status on the server. */
+function isLaterVersion(incoming: Article, stored: Article): boolean {
+  if (incoming.updatedAt !== stored.updatedAt) return incoming.updatedAt > stored.updatedAt;
+  return stored.bodyStatus === 'pending' && incoming.bodyStatus !== 'pending';
+}
+
 /** The later version wins, but a missing body never replaces a stored one. */
 export function mergeVersions(stored: Article | null | undefined, incoming: Article): Article {
   if (!stored) return incoming;
-  const [earlier, later] =
-    incoming.updatedAt > stored.updatedAt ? [stored, incoming] : [incoming, stored];
+  const [earlier, later] = isLaterVersion(incoming, stored)
+    ? [stored, incoming]
+    : [incoming, stored];
   if (later.bodyHtml !== null || earlier.bodyHtml === null) return later;
   return { ...later, bodyHtml: earlier.bodyHtml, bodyStatus: 'ready' };
 }

@@ -71,7 +71,7 @@ export class Bookmarks {
       if (this.has(article.id)) return;
       const entries = [...this.state.getState().entries];
       entries.splice(listIndex, 0, { articleId: article.id, createdAt });
-      // Writes are ordered, so the stored list never names an article that was not written first.
+      // The article is written before the list. If it is refused, a refresh downloads it again.
       const write = this.saveArticle(article);
       this.state.setState({ entries });
       this.revision.setState((revision) => revision + 1);
@@ -107,7 +107,7 @@ export class Bookmarks {
     });
   }
 
-  private saveArticle(article: Article): Promise<boolean> {
+  private saveArticle(article: Article): Promise<void> {
     const storable = dropOversizedBody(article);
     this.articles.set(article.id, storable);
     return this.storage.write(getArticleKey(article.id), storable);

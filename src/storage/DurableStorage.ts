@@ -24,6 +24,8 @@ function getCopyKey(key: string): string {
 export class DurableStorage {
   /** In write order; null is a removal. */
   private readonly unsavedValues = new Map<string, string | null>();
+  /** The keys that the last flush could not write. */
+  private failedKeys: string[] = [];
   private readonly queue = new TaskQueue();
 
   constructor(private readonly options: DurableStorageOptions) {}
@@ -42,42 +44,44 @@ export class DurableStorage {
     return copy;
   }
 
-  /** Resolves to whether everything is stored; never rejects. */
-  write(key: string, data: unknown): Promise<boolean> {
+  /** Never rejects: see `onWriteFailure`. */
+  write(key: string, data: unknown): Promise<void> {
     return this.enqueue(key, encodeValue(data));
   }
 
-  remove(key: string): Promise<boolean> {
+  remove(key: string): Promise<void> {
     return this.enqueue(key, null);
   }
 
-  flush(): Promise<boolean> {
+  /** Reclaims space and reports once per failing key, or repeated writes would empty the cache. */
+  flush(): Promise<void> {
     return this.queue.run(async () => {
-      if (await this.writeUnsavedValues()) return true;
+      const knownKeys = this.failedKeys;
+      const hasNewFailure = (): boolean => this.failedKeys.some((key) => !knownKeys.includes(key));
+      await this.writeUnsavedValues();
+      if (!hasNewFailure()) return;
       await this.options.reclaimSpace().catch(logError);
-      return this.writeUnsavedValues();
+      await this.writeUnsavedValues();
+      if (hasNewFailure()) this.options.onWriteFailure();
     });
   }
 
-  private async enqueue(key: string, value: string | null): Promise<boolean> {
+  private enqueue(key: string, value: string | null): Promise<void> {
     this.unsavedValues.delete(key);
     this.unsavedValues.set(key, value);
-    const isStored = await this.flush();
-    if (!isStored) this.options.onWriteFailure();
-    return isStored;
+    return this.flush();
   }
 
-  private async writeUnsavedValues(): Promise<boolean> {
-    let isStored = true;
+  private async writeUnsavedValues(): Promise<void> {
+    this.failedKeys = [];
     for (const [key, value] of [...this.unsavedValues]) {
       try {
         await this.writeCopies(key, value);
         if (this.unsavedValues.get(key) === value) this.unsavedValues.delete(key);
       } catch {
-        isStored = false;
+        this.failedKeys.push(key);
       }
     }
-    return isStored;
   }
 
   /** Separate calls, so that an interruption can damage at most one copy. */

@@ -20,6 +20,7 @@ export class SavedImages {
   /** `byteCount` excludes the images of bookmarks, and is current as of the last `trim`. */
   readonly state = createStore(() => ({ byteCount: 0 }));
   private listing: Promise<Map<string, StoredFile>> | null = null;
+  private readonly downloads = new Map<string, Promise<StoredFile>>();
 
   constructor(private readonly fileStore: FileStore) {}
 
@@ -31,7 +32,7 @@ export class SavedImages {
   async save(url: string, signal: AbortSignal): Promise<number> {
     const files = await this.getListing();
     const name = getFileName(url);
-    const file = files.get(name) ?? (await this.fileStore.downloadFile(url, name, signal));
+    const file = files.get(name) ?? (await this.downloadOnce(url, name, signal));
     files.set(name, file);
     return file.byteCount;
   }
@@ -56,6 +57,14 @@ export class SavedImages {
     await this.fileStore.removeFiles(evicted.map(({ name }) => name));
     for (const { name } of evicted) files.delete(name);
     this.state.setState({ byteCount: byteCount - sumBy(evicted, (file) => file.byteCount) });
+  }
+
+  private downloadOnce(url: string, name: string, signal: AbortSignal): Promise<StoredFile> {
+    const download =
+      this.downloads.get(name) ??
+      this.fileStore.downloadFile(url, name, signal).finally(() => this.downloads.delete(name));
+    this.downloads.set(name, download);
+    return download;
   }
 
   private getListing(): Promise<Map<string, StoredFile>> {

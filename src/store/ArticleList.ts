@@ -53,6 +53,8 @@ export class ArticleList {
     generation: 0,
   }));
   private end: Position | null = null;
+  /** A page since the last restart came from the cache because the server could not be used. */
+  private mayHaveGap = false;
   /** The load that may publish its result; an earlier one is obsolete. */
   private loadId = 0;
   /** Matching cards that were stored since the list restarted and are not among its items. */
@@ -106,7 +108,7 @@ export class ArticleList {
     this.state.setState({ isPulling: false });
     const { items, failure } = this.state.getState();
     const isCurrent = items.length > 0 && failure === null && this.countNew() === 0;
-    if (!isCurrent || this.source.kind === 'search') await this.restart();
+    if (!isCurrent || this.mayHaveGap || this.source.kind === 'search') await this.restart();
   }
 
   private getQuery(): ArticleQuery {
@@ -120,6 +122,7 @@ export class ArticleList {
   private async load(isRestart: boolean): Promise<void> {
     const { pager, readFlags } = this.dependencies;
     const loadId = ++this.loadId;
+    const isRetry = this.state.getState().failure === 'error';
     this.state.setState({ isLoading: true });
     let cardCount = 0;
     try {
@@ -128,7 +131,7 @@ export class ArticleList {
         const after = isFirstPage ? null : this.end;
         const page = await (this.source.kind === 'search'
           ? pager.loadSearchPage(this.getQuery(), after)
-          : pager.loadFeedPage(this.getQuery(), after));
+          : pager.loadFeedPage(this.getQuery(), after, isRetry));
         await readFlags.loadFlags(page.cards);
         if (loadId !== this.loadId) return;
         this.appendPage(page, isFirstPage);
@@ -155,6 +158,7 @@ export class ArticleList {
       this.arrivals.delete(card.id);
     }
     this.end = end;
+    this.mayHaveGap = failure !== null || (this.mayHaveGap && !isFirstPage);
     this.state.setState({
       items,
       hasMore,

@@ -3,6 +3,8 @@ import { toTimestamp } from '@/domain/time';
 import type { Clock } from '@/platform/Clock';
 import type { Bookmarks, RemovedBookmark } from '@/storage/Bookmarks';
 import type { ArticleCache } from '@/storage/cache/ArticleCache';
+import type { ArticleDownloader } from '@/sync/ArticleDownloader';
+import type { Connectivity } from '@/sync/Connectivity';
 import type { ImageDownloader } from '@/sync/ImageDownloader';
 import type { Unsubscribe } from '@/utils/Emitter';
 import { logError } from '@/utils/logError';
@@ -12,7 +14,9 @@ type CardSource = (id: string) => ArticleCard | undefined;
 export interface ArticleReaderDependencies {
   cache: ArticleCache;
   bookmarks: Bookmarks;
+  downloader: ArticleDownloader;
   imageDownloader: ImageDownloader;
+  connectivity: Connectivity;
   clock: Clock;
 }
 
@@ -45,16 +49,22 @@ export class ArticleReader {
 
   /** A card without a stored body is bookmarked as it is, and each refresh retries the body. */
   async addBookmark(card: ArticleCard): Promise<void> {
-    const { bookmarks, imageDownloader, clock } = this.dependencies;
+    const { bookmarks, clock } = this.dependencies;
     const stored = await this.readArticle(card.id).catch(() => null);
     const article = mergeVersions(stored, { bodyHtml: null, bodyStatus: 'pending', ...card });
     await bookmarks.add(article, toTimestamp(clock.now()));
-    void imageDownloader.saveBookmarkImages().catch(logError);
+    this.downloadMissingContent(article).catch(logError);
   }
 
   async restoreBookmark({ article, createdAt, listIndex }: RemovedBookmark): Promise<void> {
-    const { bookmarks, imageDownloader } = this.dependencies;
-    await bookmarks.add(article, createdAt, listIndex);
-    void imageDownloader.saveBookmarkImages().catch(logError);
+    await this.dependencies.bookmarks.add(article, createdAt, listIndex);
+    this.downloadMissingContent(article).catch(logError);
+  }
+
+  private async downloadMissingContent({ id, bodyStatus }: Article): Promise<void> {
+    const { downloader, imageDownloader, connectivity } = this.dependencies;
+    if (connectivity.isOffline()) return;
+    if (bodyStatus === 'pending') await downloader.downloadArticles([id]);
+    await imageDownloader.saveBookmarkImages();
   }
 }

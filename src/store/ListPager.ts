@@ -1,8 +1,9 @@
+import type { ArticlePage } from '@/api/ApiClient';
 import { isApiError } from '@/api/ApiError';
 import { toCard, type ArticleCard } from '@/domain/article';
 import { matchesQuery, type ArticleQuery } from '@/domain/articleQuery';
 import { getPosition, isAfter, type Position } from '@/domain/position';
-import { toServerFilter } from '@/domain/serverFilter';
+import { toServerFilter, type ServerFilter } from '@/domain/serverFilter';
 import type { ArticleCache } from '@/storage/cache/ArticleCache';
 import type { SourceCatalog } from '@/storage/SourceCatalog';
 import type { ArticleDownloader } from '@/sync/ArticleDownloader';
@@ -36,16 +37,36 @@ function toCachePage(
   return { cards, end, hasMore: cards.length === PAGE_SIZE, failure };
 }
 
+function toFailure(error: unknown): ListPage['failure'] {
+  return isApiError(error, 'unreachable') ? 'offline' : 'error';
+}
+
 /** Decides for each page of a list whether the cache or the server supplies it. */
 export class ListPager {
   constructor(private readonly dependencies: ListPagerDependencies) {}
 
-  /** Reads the cache as far as it has no gap, then the server. Offline, reads all that is cached. */
-  async loadFeedPage(query: ArticleQuery, after: Position | null): Promise<ListPage> {
+  /**
+   * Reads the cache as far as it has no gap, then the server. Offline, reads all that is cached.
+   * After a server error it does so only if `isRetry`, so that one failed page leaves no gap.
+   */
+  async loadFeedPage(
+    query: ArticleQuery,
+    after: Position | null,
+    isRetry: boolean,
+  ): Promise<ListPage> {
     const { cache, downloader, connectivity } = this.dependencies;
     if (this.isInGap(after) && !connectivity.isOffline()) {
       // A running refresh may be about to close the gap, or to find that there is no connection.
       await downloader.waitForQueuedPages();
+    }
+    if (after !== null && this.isInGap(after) && !connectivity.isOffline()) {
+      return this.loadServerPage(query, after, (filter) =>
+        downloader.downloadListPage(filter, after),
+      ).catch((error) => {
+        const failure = toFailure(error);
+        if (failure === 'offline' || isRetry) return this.loadCachePage(query, after, failure);
+        return toCachePage([], after, failure);
+      });
     }
     const cards = await cache.findCards(query, after, PAGE_SIZE);
     const gapStart = this.getGapStart();
@@ -54,15 +75,17 @@ export class ListPager {
     const contiguous = cards.filter((card) => !isAfter(getPosition(card), gapStart));
     if (contiguous.length === PAGE_SIZE) return toCachePage(cards, after, null);
     if (connectivity.isOffline()) return toCachePage(cards, after, 'offline');
-    if (after !== null && this.isInGap(after)) return this.loadServerPage(query, after, false);
-    return { cards: contiguous, end: gapStart, hasMore: true, failure: null };
+    const end = this.isInGap(after) ? after : gapStart;
+    return { cards: contiguous, end, hasMore: true, failure: null };
   }
 
   /** Reads the server, or the cache when the server cannot answer. */
   async loadSearchPage(query: ArticleQuery, after: Position | null): Promise<ListPage> {
-    const { cache, connectivity } = this.dependencies;
-    if (!connectivity.isOffline()) return this.loadServerPage(query, after, true);
-    return toCachePage(await cache.findCards(query, after, PAGE_SIZE), after, 'offline');
+    const { downloader, connectivity } = this.dependencies;
+    if (connectivity.isOffline()) return this.loadCachePage(query, after, 'offline');
+    return this.loadServerPage(query, after, (filter) =>
+      downloader.downloadSearchPage(filter, after),
+    ).catch((error) => this.loadCachePage(query, after, toFailure(error)));
   }
 
   /** Without a cursor (a first launch, Clear cache) only a refresh downloads articles. */
@@ -76,26 +99,26 @@ export class ListPager {
     return position !== null && gapStart !== null && !isAfter(gapStart, position);
   }
 
+  private async loadCachePage(
+    query: ArticleQuery,
+    after: Position | null,
+    failure: ListPage['failure'],
+  ): Promise<ListPage> {
+    const cards = await this.dependencies.cache.findCards(query, after, PAGE_SIZE);
+    return toCachePage(cards, after, failure);
+  }
+
   private async loadServerPage(
     query: ArticleQuery,
     after: Position | null,
-    isSearch: boolean,
+    downloadPage: (filter: ServerFilter) => Promise<ArticlePage>,
   ): Promise<ListPage> {
-    const { cache, catalog, downloader } = this.dependencies;
-    const filter = toServerFilter(query, catalog.state.getState().sources);
-    if (!filter) return { cards: [], end: after, hasMore: false, failure: null };
-    try {
-      const { articles, nextBefore } =
-        isSearch || after === null
-          ? await downloader.downloadSearchPage(filter, after)
-          : await downloader.downloadListPage(filter, after);
-      const received = articles.map(toCard);
-      const end = nextBefore ?? toCachePage(received, after, null).end;
-      const cards = received.filter((card) => matchesQuery(card, query));
-      return { cards, end, hasMore: nextBefore !== null, failure: null };
-    } catch (error) {
-      const failure = isApiError(error, 'unreachable') ? 'offline' : 'error';
-      return toCachePage(await cache.findCards(query, after, PAGE_SIZE), after, failure);
-    }
+    const filter = toServerFilter(query, this.dependencies.catalog.state.getState().sources);
+    if (!filter) return toCachePage([], after, null);
+    const { articles, nextBefore } = await downloadPage(filter);
+    const received = articles.map(toCard);
+    const end = nextBefore ?? toCachePage(received, after, null).end;
+    const cards = received.filter((card) => matchesQuery(card, query));
+    return { cards, end, hasMore: nextBefore !== null, failure: null };
   }
 }

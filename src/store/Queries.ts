@@ -13,8 +13,10 @@ import type { ArticleCache } from '@/storage/cache/ArticleCache';
 import type { ReadFlags } from '@/storage/ReadFlags';
 import type { SourceCatalog } from '@/storage/SourceCatalog';
 import type { Unsubscribe } from '@/utils/Emitter';
+import { logError } from '@/utils/logError';
 
 import type { FilterStore } from './FilterStore';
+import { PAGE_SIZE } from './ListPager';
 import type { SettingsStore } from './SettingsStore';
 
 export interface RecentArticle {
@@ -41,6 +43,12 @@ export class Queries {
 
   listMyFeedCards(limit: number): Promise<ArticleCard[]> {
     return this.dependencies.cache.findCards(createMyFeedQuery(this.getContext()), null, limit);
+  }
+
+  /** Lets the next launch show My feed without a search of the cache. Never rejects. */
+  saveMyFeedFirstPage(): Promise<void> {
+    const query = createMyFeedQuery(this.getContext());
+    return this.dependencies.cache.saveFirstPage(query, PAGE_SIZE).catch(logError);
   }
 
   countFilterMatches(criteria: FilterCriteria): Promise<number> {

@@ -91,7 +91,7 @@ export class ArticleDownloader {
       const update: SyncUpdate | undefined = isUnfiltered(filter)
         ? { apply: (sync) => applyRangePage(sync, { since: null, before }, page) }
         : undefined;
-      await this.saveArticles(page.articles, signal, update).catch(logError);
+      await this.saveRequestedArticles(page.articles, signal, update);
       return page;
     });
   }
@@ -101,7 +101,7 @@ export class ArticleDownloader {
     const { signal } = this.listController;
     const params = { ...filter, before: before ?? undefined, limit: LIST_PAGE_SIZE };
     const page = await api.listArticles(params, signal);
-    await this.saveArticles(page.articles, signal).catch(logError);
+    await this.saveRequestedArticles(page.articles, signal);
     return page;
   }
 
@@ -111,7 +111,7 @@ export class ArticleDownloader {
     const articles: Article[] = [];
     for (const chunk of splitIntoChunks(ids, LIST_PAGE_SIZE)) {
       const page = await this.dependencies.api.listArticles({ ids: chunk }, signal);
-      await this.saveArticles(page.articles, signal).catch(logError);
+      await this.saveRequestedArticles(page.articles, signal);
       articles.push(...page.articles);
     }
     return articles;
@@ -141,6 +141,21 @@ export class ArticleDownloader {
     return page;
   }
 
+  /** Never rejects, because the caller can show `articles` without storing them. */
+  private saveRequestedArticles(
+    articles: readonly Article[],
+    signal: AbortSignal,
+    update?: SyncUpdate,
+  ): Promise<void> {
+    const { cache, bookmarks } = this.dependencies;
+    // After Clear cache, the cache stays empty until the next refresh.
+    const isCleared = cache.getSyncState().cursor === null;
+    const saving = isCleared
+      ? bookmarks.update(articles)
+      : this.saveArticles(articles, signal, update);
+    return saving.catch(logError);
+  }
+
   private async saveArticles(
     articles: readonly Article[],
     signal: AbortSignal,
@@ -149,8 +164,6 @@ export class ArticleDownloader {
     const { cache, bookmarks } = this.dependencies;
     // Bookmarks come first: once the cursor has advanced, this page is not downloaded again.
     await bookmarks.update(articles);
-    // After Clear cache, the cache stays empty until the next refresh.
-    if (!update && cache.getSyncState().cursor === null) return;
     await this.writeWithRetry(async () => {
       if (!signal.aborted) await cache.saveArticles(articles, update);
     });

@@ -25,6 +25,12 @@ export interface CacheMaintenanceDependencies {
   getSettings: () => Settings;
 }
 
+/** The images that were last saved ahead, and the limit within which they were selected. */
+export interface CurrentImages {
+  urls: readonly string[];
+  limitBytes: number;
+}
+
 export function getImageLimitBytes({ cacheLimitMb }: Settings): number {
   return Math.min(cacheLimitMb * BYTES_PER_MB * IMAGE_SHARE_OF_LIMIT, MAX_IMAGE_BYTES);
 }
@@ -36,13 +42,13 @@ export function listImageUrls(article: Article): string[] {
 /** Applies the size limit and the retention periods. */
 export class CacheMaintenance {
   private readonly queue = new TaskQueue();
-  private currentImageUrls: readonly string[] = [];
+  private currentImages: CurrentImages | null = null;
 
   constructor(private readonly dependencies: CacheMaintenanceDependencies) {}
 
-  /** The images that were last saved ahead outlast older ones, whatever their file times. */
-  setCurrentImageUrls(urls: readonly string[]): void {
-    this.currentImageUrls = urls;
+  /** These outlast other images, whatever their file times, until the limit is lowered. */
+  setCurrentImages(images: CurrentImages): void {
+    this.currentImages = images;
   }
 
   enforceLimits(): Promise<void> {
@@ -51,8 +57,12 @@ export class CacheMaintenance {
       const settings = this.dependencies.getSettings();
       await cache.reconcile();
       const protectedArticles = await cache.getArticles([...evictionGuard.ids]);
-      await savedImages.trim(getImageLimitBytes(settings), await this.listBookmarkImageUrls(), [
-        ...this.currentImageUrls,
+      const imageLimitBytes = getImageLimitBytes(settings);
+      if (this.currentImages && this.currentImages.limitBytes > imageLimitBytes) {
+        this.currentImages = null;
+      }
+      await savedImages.trim(imageLimitBytes, await this.listBookmarkImageUrls(), [
+        ...(this.currentImages?.urls ?? []),
         ...protectedArticles.filter(isPresent).flatMap(listImageUrls),
       ]);
 
@@ -73,7 +83,7 @@ export class CacheMaintenance {
   clear(): Promise<void> {
     return this.queue.run(async () => {
       const { cache, savedImages } = this.dependencies;
-      this.currentImageUrls = [];
+      this.currentImages = null;
       await cache.clear();
       await savedImages.trim(0, await this.listBookmarkImageUrls(), []);
     });

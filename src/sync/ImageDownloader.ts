@@ -77,11 +77,10 @@ export class ImageDownloader {
     if (signal.aborted) return;
     await this.saveBookmarkImages();
     if (!this.canSaveAhead()) return;
-    const urls = await this.listFeedImageUrls();
+    const feedUrls = await this.listFeedImageUrls();
     const limitBytes = getImageLimitBytes(getSettings());
-    maintenance.setCurrentImageUrls(
-      await this.saveImages(urls, limitBytes, signal, () => this.canSaveAhead()),
-    );
+    const urls = await this.saveImages(feedUrls, limitBytes, signal, () => this.canSaveAhead());
+    maintenance.setCurrentImages({ urls, limitBytes });
     await maintenance.enforceLimits();
     this.passCompleted.emit();
   }

@@ -13,7 +13,10 @@ import type { CacheMaintenance } from './CacheMaintenance';
 import type { Connectivity } from './Connectivity';
 import type { ImageDownloader } from './ImageDownloader';
 
-/** A `silent` refresh reports no failure; only a `manual` one reports a known lack of connection. */
+/**
+ * A `manual` refresh reports every failure, and a `silent` one none. An `automatic` one reports
+ * only the first failure after a success, and never a known lack of connection.
+ */
 export type RefreshTrigger = 'manual' | 'automatic' | 'silent';
 
 export type RefreshOutcome = 'succeeded' | 'failed' | 'cancelled';
@@ -46,6 +49,7 @@ export class Refresher {
   readonly state = createStore<RefreshState>(() => ({ isRefreshing: false, lastOutcome: null }));
   private run: RefreshRun | null = null;
   private outcome: Promise<RefreshOutcome> = Promise.resolve('cancelled');
+  private hasReportedFailure = false;
 
   constructor(private readonly dependencies: RefresherDependencies) {}
 
@@ -74,6 +78,17 @@ export class Refresher {
     });
   }
 
+  /** Replaces the running refresh, whose request is lost with a change of network or a suspension. */
+  restart(trigger: RefreshTrigger): Promise<RefreshOutcome> {
+    this.run?.controller.abort();
+    return this.refresh(trigger);
+  }
+
+  /** Keeps the running refresh from reporting a failure. */
+  suppressFailureReport(): void {
+    this.run?.triggers.clear();
+  }
+
   /** Resolves when the running refresh, if any, has stopped. */
   async cancel(): Promise<void> {
     this.run?.controller.abort();
@@ -96,6 +111,7 @@ export class Refresher {
       outcome = signal.aborted ? 'cancelled' : 'failed';
       if (outcome === 'failed') this.reportFailure(error, run.triggers);
     }
+    if (outcome === 'succeeded') this.hasReportedFailure = false;
     if (this.run === run) this.run = null;
     this.state.setState({ isRefreshing: this.run !== null, lastOutcome: outcome });
     for (const resolve of run.newestPageCallbacks) resolve();
@@ -131,7 +147,9 @@ export class Refresher {
   private reportFailure(error: unknown, triggers: ReadonlySet<RefreshTrigger>): void {
     const { connectivity, events } = this.dependencies;
     const { isConnected } = connectivity.state.getState();
-    if (triggers.has('manual') || (triggers.has('automatic') && isConnected)) {
+    const isUnexpected = isConnected && !this.hasReportedFailure;
+    if (triggers.has('manual') || (triggers.has('automatic') && isUnexpected)) {
+      this.hasReportedFailure = true;
       events.emit({ type: error instanceof ApiError ? 'refreshFailed' : 'saveFailed' });
     }
   }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { mergeVersions, toCard, type Article, type ArticleCard } from '@/domain/article';
 import { matchesQuery, type ArticleQuery } from '@/domain/articleQuery';
 import { isExpired, selectEvictions, type EvictionTarget } from '@/domain/eviction';
-import { getPosition, getPositionTime, isAfter, type Position } from '@/domain/position';
+import { getPosition, type Position } from '@/domain/position';
 import { applyEviction, reopenRange, type SyncState } from '@/domain/syncState';
 import type { Timestamp } from '@/domain/time';
 import type { KeyValueStore } from '@/platform/KeyValueStore';
@@ -20,11 +20,11 @@ import {
   type CacheState,
   type SegmentSummary,
 } from './cacheState';
+import { findInFirstPage } from './firstPage';
+import { countRows, findRows, MAX_INDEX_BATCH_SIZE, type IndexSource } from './indexSearch';
 import { CACHE_STATE_KEY } from './keys';
 import {
-  compileQuery,
   decodeIndex,
-  decodeRow,
   getSegment,
   getSegmentEnd,
   getSegmentStart,
@@ -35,7 +35,8 @@ import {
 } from './segmentIndex';
 import { SegmentStorage } from './SegmentStorage';
 
-const MAX_INDEX_BATCH_SIZE = 16;
+/** The changes to the state that precede any change to the segments. */
+const CHANGE_STARTED = { needsReconciliation: true, firstPage: null };
 
 export type CacheEvent = { type: 'saved'; cards: ArticleCard[] } | { type: 'cleared' };
 
@@ -78,20 +79,20 @@ export class ArticleCache {
 
   /** Returns the first `limit` matching cards after `position`, in list order. */
   findCards(query: ArticleQuery, position: Position | null, limit: number): Promise<ArticleCard[]> {
+    return this.queue.run(
+      async () =>
+        findInFirstPage(this.state.getState().firstPage, query, position, limit) ??
+        this.searchSegments(query, position, limit),
+    );
+  }
+
+  /** Stores the first `limit` cards of `query`, for `findCards` to use until the cache changes. */
+  saveFirstPage(query: ArticleQuery, limit: number): Promise<void> {
     return this.queue.run(async () => {
-      const cards: ArticleCard[] = [];
-      let after = position;
-      for (;;) {
-        const missingCount = limit - cards.length;
-        const rows = await this.findRows(query, after, missingCount);
-        const candidates = await this.segments.readCards(rows);
-        const damagedRows = rows.filter((_, offset) => candidates[offset] === null);
-        await this.dropDamagedRows(damagedRows).catch(logError);
-        cards.push(...candidates.filter(isPresent).filter((card) => matchesQuery(card, query)));
-        const lastRow = rows[missingCount - 1];
-        if (!lastRow || cards.length === limit) return cards;
-        after = getPosition(lastRow);
-      }
+      if (findInFirstPage(this.state.getState().firstPage, query, null, limit)) return;
+      const cards = await this.searchSegments(query, null, limit);
+      const isComplete = cards.length < limit;
+      await this.commit({ firstPage: { queryJson: JSON.stringify(query), cards, isComplete } });
     });
   }
 
@@ -103,15 +104,7 @@ export class ArticleCache {
   }
 
   countArticles(query: ArticleQuery): Promise<number> {
-    return this.queue.run(async () => {
-      const searchIndex = compileQuery(query);
-      let count = 0;
-      await this.visitIndexes(this.listSegments(), (index) => {
-        count += searchIndex(index).length;
-        return true;
-      });
-      return count;
-    });
+    return this.queue.run(() => countRows(this.getIndexSource(), query));
   }
 
   listEntriesSince(time: Timestamp): Promise<IndexEntry[]> {
@@ -136,7 +129,7 @@ export class ArticleCache {
           ({ id, updatedAt }) => !storedIds.has(id) || versions.get(id) !== updatedAt,
         );
         if (changed.length === 0) continue;
-        if (summaries.length === 0) await this.commit({ needsReconciliation: true });
+        if (summaries.length === 0) await this.commit(CHANGE_STARTED);
         summaries.push(await this.segments.writeArticles(segment, entries, changed));
       }
       if (summaries.length === 0 && !update) return;
@@ -195,6 +188,7 @@ export class ArticleCache {
     const sync = this.getSyncState();
     this.state.setState({
       segments,
+      firstPage: null,
       sync: lost === undefined ? sync : reopenRange(sync, getSegmentEnd(lost)),
     });
     await this.commit({ needsReconciliation: false });
@@ -208,42 +202,34 @@ export class ArticleCache {
       this.state.setState((state) => ({
         segments: state.segments.filter((summary) => summary.segment !== segment),
         sync: reopenRange(state.sync, getSegmentEnd(segment)),
-        needsReconciliation: true,
+        ...CHANGE_STARTED,
       }));
     });
     return indexes;
   }
 
-  /** Reads in growing batches until `visit` returns false: most lists need only the first index. */
-  private async visitIndexes(
-    segments: readonly number[],
-    visit: (index: SegmentIndex) => boolean,
-  ): Promise<void> {
-    for (let start = 0; start < segments.length;) {
-      const batchSize = Math.min(Math.max(start, 1), MAX_INDEX_BATCH_SIZE);
-      const indexes = await this.detectDamage(segments.slice(start, start + batchSize));
-      if (!indexes.filter(isPresent).every(visit)) return;
-      start += batchSize;
-    }
+  private getIndexSource(): IndexSource {
+    return { segments: this.listSegments(), readIndexes: (batch) => this.detectDamage(batch) };
   }
 
-  private async findRows(
+  private async searchSegments(
     query: ArticleQuery,
-    after: Position | null,
+    position: Position | null,
     limit: number,
-  ): Promise<IndexRow[]> {
-    const firstSegment = after === null ? Infinity : getSegment(getPositionTime(after));
-    const segments = this.listSegments().filter((segment) => segment <= firstSegment);
-    const searchIndex = compileQuery(query);
-    const rows: IndexRow[] = [];
-    await this.visitIndexes(segments, (index) =>
-      searchIndex(index).every((encodedRow) => {
-        const row = decodeRow(encodedRow);
-        if (after === null || isAfter(getPosition(row), after)) rows.push(row);
-        return rows.length < limit;
-      }),
-    );
-    return rows;
+  ): Promise<ArticleCard[]> {
+    const cards: ArticleCard[] = [];
+    let after = position;
+    for (;;) {
+      const missingCount = limit - cards.length;
+      const rows = await findRows(this.getIndexSource(), query, after, missingCount);
+      const candidates = await this.segments.readCards(rows);
+      const damagedRows = rows.filter((_, offset) => candidates[offset] === null);
+      await this.dropDamagedRows(damagedRows).catch(logError);
+      cards.push(...candidates.filter(isPresent).filter((card) => matchesQuery(card, query)));
+      const lastRow = rows[missingCount - 1];
+      if (!lastRow || cards.length === limit) return cards;
+      after = getPosition(lastRow);
+    }
   }
 
   /** Also removes a stored version from its segment if the server has changed `publishedAt`. */
@@ -258,16 +244,17 @@ export class ArticleCache {
       (old, offset) => old?.publishedAt !== articles[offset]?.publishedAt,
     );
     for (const [segment, group] of groupBySegment(moved.filter(isPresent))) {
-      await this.removeArticles(segment, group, (sync) => sync);
+      // The article value stays: after an interruption it is the only record of the old segment.
+      await this.removeCards(segment, group, this.getSyncState());
     }
     return { articles, storedIds: new Set(stored.filter(isPresent).map(({ id }) => id)) };
   }
 
   private async dropDamagedRows(rows: readonly IndexRow[]): Promise<void> {
     for (const [segment, damaged] of groupBySegment(rows)) {
-      await this.removeArticles(segment, damaged, (sync) =>
-        reopenRange(sync, getSegmentEnd(segment)),
-      );
+      const sync = reopenRange(this.getSyncState(), getSegmentEnd(segment));
+      await this.segments.removeArticleValues(damaged);
+      await this.removeCards(segment, damaged, sync);
     }
   }
 
@@ -280,22 +267,21 @@ export class ArticleCache {
     const evicted = selectEvictions(candidates, target);
     const newest = evicted[evicted.length - 1];
     if (newest) {
-      await this.removeArticles(segment, evicted, (sync) => applyEviction(sync, newest.time));
+      await this.segments.removeArticleValues(evicted);
+      await this.removeCards(segment, evicted, applyEviction(this.getSyncState(), newest.time));
     }
     return byteCount - this.getByteCount();
   }
 
-  /** The range is reopened before the cards go, so an interruption cannot leave a hidden gap. */
-  private async removeArticles(
+  /** Commits `sync` before the cards go, so an interruption cannot leave a hidden gap. */
+  private async removeCards(
     segment: number,
     articles: readonly { id: string }[],
-    reopen: (sync: SyncState) => SyncState,
+    sync: SyncState,
   ): Promise<void> {
-    const ids = articles.map(({ id }) => id);
-    const { sync, segments, needsReconciliation } = this.state.getState();
-    await this.segments.removeArticleValues(ids);
-    await this.commit({ sync: reopen(sync), needsReconciliation: true });
-    const summary = await this.segments.removeCards(segment, new Set(ids));
+    const { segments, needsReconciliation } = this.state.getState();
+    await this.commit({ sync, ...CHANGE_STARTED });
+    const summary = await this.segments.removeCards(segment, new Set(articles.map(({ id }) => id)));
     await this.commit({ segments: mergeSummaries(segments, [summary]), needsReconciliation });
   }
 }

@@ -117,8 +117,8 @@ export class SegmentStorage {
   }
 
   /** Needs no free space, so it can precede the other writes of an eviction. */
-  async removeArticleValues(ids: readonly string[]): Promise<void> {
-    await this.removeKeys(ids.map(getArticleKey));
+  async removeArticleValues(articles: readonly { id: string }[]): Promise<void> {
+    await this.removeKeys(articles.map(({ id }) => getArticleKey(id)));
   }
 
   async removeCards(segment: number, ids: ReadonlySet<string>): Promise<SegmentSummary> {

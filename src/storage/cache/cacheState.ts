@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { positionSchema } from '@/api/schemas';
 import { INITIAL_SYNC_STATE } from '@/domain/syncState';
 
+import { firstPageSchema } from './firstPage';
+
 /** The root value of the cache. Writing it commits a change of the other values. */
 export const cacheStateSchema = z.object({
   sync: z.object({
@@ -18,6 +20,8 @@ export const cacheStateSchema = z.object({
   ),
   /** True from the first write of a change until its commit. */
   needsReconciliation: z.boolean(),
+  /** Reset by the first write of a change, so it never differs from the segments. */
+  firstPage: firstPageSchema.nullable().catch(null),
 });
 
 export type CacheState = z.infer<typeof cacheStateSchema>;
@@ -28,6 +32,7 @@ export const EMPTY_CACHE_STATE: CacheState = {
   lastRefreshAtMs: null,
   segments: [],
   needsReconciliation: false,
+  firstPage: null,
 };
 
 /** A summary without articles removes its segment. */

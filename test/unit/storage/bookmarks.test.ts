@@ -1,7 +1,15 @@
 import { clearCache } from '@/bootstrap/runtimeActions';
+import { toCard } from '@/domain/article';
 
 import { buildArticle, buildArticles, getTimeMinutesAgo } from '../../fakes/builders';
-import { getIds, launchApp, launchRefreshedApp, refreshApp } from '../support';
+import {
+  flushPromises,
+  getIds,
+  launchApp,
+  launchRefreshedApp,
+  refreshApp,
+  setConnection,
+} from '../support';
 
 test('keeps its text after Clear cache and a restart', async () => {
   const article = buildArticle();
@@ -54,7 +62,9 @@ test('a refresh fetches the missing body of a bookmark outside the last 24 hours
     publishedAt: getTimeMinutesAgo(90_000),
   });
   const app = await launchRefreshedApp([...buildArticles(400), { ...card, bodyHtml, bodyStatus }]);
+  setConnection(app, 'none');
   await app.runtime.articles.addBookmark(card);
+  setConnection(app, 'wifi');
 
   await refreshApp(app);
 
@@ -70,4 +80,30 @@ test('stays when the server deletes the article', async () => {
   await refreshApp(app);
 
   expect(getIds(await app.runtime.bookmarks.listArticles())).toEqual([article.id]);
+});
+
+test('a card whose body is not cached gets it at once, before the signal is lost', async () => {
+  const app = await launchApp();
+  const article = buildArticle();
+  app.services.server.publish(article);
+
+  await app.runtime.articles.addBookmark(toCard(article));
+  await flushPromises();
+
+  expect(await app.runtime.bookmarks.getArticle(article.id)).toMatchObject({
+    bodyHtml: article.bodyHtml,
+  });
+});
+
+test('a card whose text could not be cleaned does not stay pending', async () => {
+  const app = await launchApp();
+  app.services.server.publish(buildArticle({ bodyHtml: null, bodyStatus: 'unavailable' }));
+  const card = toCard(app.services.server.listArticles()[0]!);
+  await app.runtime.articles.addBookmark(card);
+
+  await refreshApp(app);
+
+  expect(await app.runtime.articles.readArticle(card.id)).toMatchObject({
+    bodyStatus: 'unavailable',
+  });
 });

@@ -108,6 +108,19 @@ describe('the process ends after any single write', () => {
     }
   });
 
+  test('of a change of publication time: each article is cached once', async () => {
+    const app = await launchUsedApp();
+    app.services.server.updateArticle('kept', { publishedAt: getTimeMinutesAgo(200) });
+    const snapshots = await recordWrites(app, () => refreshApp(app));
+
+    for (const entries of snapshots) {
+      const restarted = await launchWithEntries(app, entries);
+      await refreshApp(restarted);
+
+      expect(await listCachedIds(restarted)).toEqual(getIds(app.services.server.listArticles()));
+    }
+  });
+
   test.each<[string, (app: TestApp) => Promise<void>]>([
     [
       'an eviction',
@@ -165,6 +178,41 @@ describe('storage is full', () => {
 
     const { runtime } = await launchApp(app.services);
     expect(getIds(await runtime.bookmarks.listArticles())).toEqual(['added', 'kept']);
+  });
+
+  describe('and eviction does not help', () => {
+    /** Refuses the writes of the reading position, and returns after the first of them. */
+    async function launchRefusingApp(): Promise<TestApp> {
+      const app = await launchUsedApp(100);
+      const { keyValueStore } = app.services;
+      const setMany = keyValueStore.setMany.bind(keyValueStore);
+      keyValueStore.setMany = (entries) =>
+        entries[0]?.[0] === 'history'
+          ? Promise.reject(new Error('disk is full'))
+          : setMany(entries);
+      app.runtime.history.saveReadingPosition('kept', 0.1);
+      await flushPromises();
+      return app;
+    }
+
+    test('further writes of the value evict nothing more', async () => {
+      const app = await launchRefusingApp();
+      const expected = await listCachedIds(app);
+
+      app.runtime.history.saveReadingPosition('kept', 0.2);
+      await flushPromises();
+
+      expect(await listCachedIds(app)).toEqual(expected);
+    });
+
+    test('further writes of the value are not reported again', async () => {
+      const app = await launchRefusingApp();
+
+      app.runtime.history.saveReadingPosition('kept', 0.2);
+      await flushPromises();
+
+      expect(app.events).toEqual(['saveFailed']);
+    });
   });
 
   test('a change that cannot be stored is reported, and stored when space returns', async () => {

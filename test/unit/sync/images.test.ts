@@ -84,3 +84,12 @@ test.each([
     expect(app.services.fileStore.files.size).toBe(expectedCount);
   },
 );
+
+test('two passes that need one image download it once', async () => {
+  const { runtime, services } = await launchApp();
+  const { signal } = new AbortController();
+
+  await Promise.all([1, 2].map(() => runtime.savedImages.save(LOGO_URL, signal)));
+
+  expect(services.fileStore.requestedUrls).toEqual([LOGO_URL]);
+});

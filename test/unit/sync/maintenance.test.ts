@@ -58,6 +58,19 @@ describe('over the size limit', () => {
   });
 });
 
+test('a lower limit reduces the images to their share instead of evicting every article', async () => {
+  const articles = buildArticles(100, (index) => buildImageFields(`photo-${index}`));
+  const app = await launchApp();
+  app.services.fileStore.fileByteCount = 300_000;
+  app.services.server.publish(...articles);
+  await refreshApp(app);
+
+  app.runtime.settings.update({ cacheLimitMb: 50 });
+  await app.runtime.maintenance.enforceLimits();
+
+  expect(await listCachedIds(app)).toEqual(getIds(articles));
+});
+
 test.each([
   [29, ['fresh', 'old']],
   [31, ['fresh']],
