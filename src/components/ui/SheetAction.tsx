@@ -14,6 +14,7 @@ export function SheetAction({ icon, label, onPress }: SheetActionProps): ReactEl
   return (
     <Pressable
       role="button"
+      aria-label={label}
       onPress={onPress}
       className="-mx-2 min-h-14 flex-row items-center gap-3 rounded-control p-2 active:bg-surface-muted"
     >
