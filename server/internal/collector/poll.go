@@ -65,17 +65,12 @@ func (c *Collector) readFeed(ctx context.Context, publisher catalog.Publisher, f
 	defer response.Release()
 
 	if documentHash := hashDocument(response); documentHash != feed.DocumentHash {
-		// The slot is taken after the download, so a slow outlet holds none.
-		if err := c.parseSlots.Acquire(ctx, 1); err != nil {
-			return feed, fmt.Errorf("%w: %w", fetcher.ErrOverloaded, err)
-		}
-		defer c.parseSlots.Release(1)
 		now := c.now()
-		items, err := parseFeed(response, now)
-		if err != nil {
-			return feed, err
-		}
-		if err := c.ingestItems(ctx, publisher, items, now); err != nil {
+		if err := c.ingestDocument(ctx, publisher, response, now); err != nil {
+			if ctx.Err() != nil {
+				// The outlet has answered in time, so the lease was spent behind other feeds.
+				err = fmt.Errorf("%w: %w", fetcher.ErrOverloaded, err)
+			}
 			return feed, err
 		}
 		feed.DocumentHash, feed.LastParsedAt = documentHash, &now
@@ -83,6 +78,19 @@ func (c *Collector) readFeed(ctx context.Context, publisher catalog.Publisher, f
 	feed.ETag = omitInvalidText(response.Validators.ETag)
 	feed.LastModified = omitInvalidText(response.Validators.LastModified)
 	return feed, nil
+}
+
+func (c *Collector) ingestDocument(ctx context.Context, publisher catalog.Publisher, response fetcher.Response, now time.Time) error {
+	// The slot is taken after the download, so a slow outlet holds none.
+	if err := c.parseSlots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer c.parseSlots.Release(1)
+	items, err := parseFeed(response, now)
+	if err != nil {
+		return err
+	}
+	return c.ingestItems(ctx, publisher, items, now)
 }
 
 func parseFeed(response fetcher.Response, now time.Time) ([]feedparser.Item, error) {

@@ -65,6 +65,19 @@ func TestPollDoesNotCountABacklogAsTheFeedsFailure(t *testing.T) {
 	assert.Zero(t, f.getOnlyFeed().FailureCount)
 }
 
+func TestPollDoesNotCountALeaseThatEndsDuringIngestionAsTheFeedsFailure(t *testing.T) {
+	f := newFixture(t, feedPublisher)
+	f.outlets.SetBody(feedPublisher.FeedURL, "text/xml", renderFeed(f.now, buildItem(feedPublisher, "1")))
+	require.True(t, f.collector.writeSlots.TryAcquire(maxWriterCount))
+	ctx, cancel := context.WithTimeout(t.Context(), 3*time.Second)
+	defer cancel()
+
+	err := f.collector.pollFeed(ctx, feedPublisher)
+
+	require.ErrorIs(t, err, fetcher.ErrOverloaded)
+	assert.Zero(t, f.getOnlyFeed().FailureCount)
+}
+
 func TestPollResetsTheFailureCountAndKeepsTheLastError(t *testing.T) {
 	f := newFixture(t, feedPublisher)
 	f.outlets.SetResponse(feedPublisher.FeedURL, http.StatusForbidden, nil, nil)

@@ -11,7 +11,11 @@ import (
 	"time"
 )
 
-const maxConnectionsPerHost = 2
+const (
+	maxConnectionsPerHost = 2
+	// maxIdleConnectionCount keeps the buffers of idle connections from growing with the catalog.
+	maxIdleConnectionCount = 64
+)
 
 // ErrAddressForbidden reports a host that resolves to an address which the AddressPolicy rejects.
 var ErrAddressForbidden = errors.New("address is not public")
@@ -73,6 +77,7 @@ func NewTransport(isAllowed AddressPolicy) *http.Transport {
 		DialContext:            dialer.DialContext,
 		ForceAttemptHTTP2:      true,
 		MaxConnsPerHost:        maxConnectionsPerHost,
+		MaxIdleConns:           maxIdleConnectionCount,
 		MaxIdleConnsPerHost:    maxConnectionsPerHost,
 		IdleConnTimeout:        90 * time.Second,
 		TLSHandshakeTimeout:    10 * time.Second,
