@@ -76,6 +76,9 @@ export function createListQuery(source: ListSource, context: QueryContext): Arti
     case 'publisher':
       return requireAny(toTerms('publisher', [source.publisherId]));
     case 'search':
-      return requireAny(toTerms('tag', source.tags));
+      return combineQueries([
+        requireAny(toTerms('tag', source.tags)),
+        excludeDisabledPublishers(context),
+      ]);
   }
 }

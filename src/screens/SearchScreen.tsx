@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, View, type ScrollViewInstance } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
 
 import { ArticleListView } from '@/components/feed/ArticleListView';
 import { TagInput } from '@/components/filter/TagInput';
@@ -12,16 +12,21 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 
+// Below this height (a phone in landscape) the title would leave no room for the first result.
+const MIN_HEIGHT_WITH_TITLE = 480;
+
 export function SearchScreen(): ReactElement {
   const { t } = useLingui();
   const { tags, text, isOverLimit, setText, addTag, removeTag, clearTags } = useSearchTags();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   useScrollToTop(scrollViewRef);
   const hasTags = tags.length > 0;
+  const { height } = useWindowDimensions();
+  const hasTitle = !hasTags || height >= MIN_HEIGHT_WITH_TITLE;
 
   const header = (
     <>
-      <TabHeader title={t`Search`} />
+      {hasTitle ? <TabHeader title={t`Search`} /> : <View className="h-3" />}
       <View className={hasTags ? 'gap-1 px-4 pb-3' : 'px-4 pb-1'}>
         <TagInput
           placeholder={hasTags ? t`Add another tag` : t`Find a tag`}

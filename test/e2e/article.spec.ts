@@ -92,6 +92,15 @@ test('requests no image with images off', async ({ page, phone, server }) => {
   expect(imageUrls).toEqual([]);
 });
 
+test('a lead image that fails leaves no frame', async ({ page, phone, server }) => {
+  await page.route('**/v1/media/**', (route) => route.fulfill({ status: 404 }));
+  await phone.launchAndOnboard();
+
+  await openArticle(page, phone, await findArticle(server, ARTICLE_SLUGS.long));
+
+  await expect(getButton(page, 'Enlarge image')).toBeHidden();
+});
+
 test.describe('reading position', () => {
   test.beforeEach(async ({ page, phone, server }) => {
     await phone.launchAndOnboard();

@@ -4,6 +4,9 @@ import { ARTICLE_SLUGS, findArticle, openArticle } from './support/article';
 import { getCard, getCards, listVisibleTitles, scrollToFooter } from './support/feed';
 import { expect, test } from './support/test';
 
+// Off by default, because the interface language is English.
+const RUSSIAN_PUBLISHER_ID = 'gorodskie-vorota';
+
 async function searchTag(page: Page, text: string) {
   await page.getByRole('tab', { name: 'Search' }).click();
   await page.getByRole('searchbox').fill(text);
@@ -19,7 +22,10 @@ test(
   'lists every article with the tag, newest first',
   { tag: '@acceptance-4' },
   async ({ page, server }) => {
-    const articles = await server.listArticles({ tags: 'economy' });
+    const taggedArticles = await server.listArticles({ tags: 'economy' });
+    const articles = taggedArticles.filter(
+      ({ publisherId }) => publisherId !== RUSSIAN_PUBLISHER_ID,
+    );
 
     await searchTag(page, 'economy');
     const titles = await scrollToFooter(page, page.getByText('No older news').last());

@@ -116,6 +116,19 @@ describe('results', () => {
     expect(await listTitles()).toEqual(['News: loans', 'News: clinic']);
   });
 
+  test('leave out a publisher that is switched off', async () => {
+    const services = createTestServices();
+    services.server.publish(
+      buildArticle({ title: 'News: hidden', tags: ['health'], publisherId: 'khvylia' }),
+    );
+    const { runtime } = await openSearch(services);
+    await act(async () => runtime.settings.setPublisherEnabled('khvylia', false));
+
+    await searchTag('health');
+
+    expect(await listTitles()).toEqual(['News: clinic']);
+  });
+
   test('dismisses the keyboard', async () => {
     await openSearch();
     await typeText('eco');
@@ -178,22 +191,22 @@ describe('My feed', () => {
     expect(screen.getByRole('button', { name: 'Remove tag Economy' })).toBeOnTheScreen();
   });
 
-  test('Show in My feed narrows the feed to the tag', async () => {
+  test('Show in feed narrows the feed to the tag', async () => {
     await openSearch();
     await searchTag('health');
 
-    await pressButton('Show in My feed');
+    await pressButton('Show in feed');
 
     expect(screen.getByRole('tab', { name: 'My feed' })).toBeSelected();
     expect(await listTitles()).toEqual(['News: clinic']);
   });
 
-  test('Show in My feed replaces the active tags and saves no filter', async () => {
+  test('Show in feed replaces the active tags and saves no filter', async () => {
     const { runtime } = await openSearch();
     await act(async () => runtime.filters.activateTag('kyiv'));
     await searchTag('health');
 
-    await pressButton('Show in My feed');
+    await pressButton('Show in feed');
 
     expect(runtime.filters.state.getState()).toMatchObject({ activeTags: ['health'], filters: [] });
   });

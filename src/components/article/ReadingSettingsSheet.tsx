@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ThemePicker } from '@/components/settings/ThemePicker';
 import { LabeledSlider } from '@/components/ui/LabeledSlider';
 import { SegmentedControl, type Segment } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { FONT_SIZE_RANGE, LINE_SPACING_RANGE, type FontFamily } from '@/domain/settings';
+import { useIsTwoPane } from '@/hooks/useIsTwoPane';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import { FONT_FAMILIES } from '@/theme/fontFamilies';
@@ -15,10 +16,7 @@ export function ReadingSettingsSheet({ onClose }: { onClose: () => void }): Reac
   const { t, i18n } = useLingui();
   const { settings } = useRuntime();
   const { fontSize, lineSpacing, fontFamily } = useSettings();
-  const { width, height } = useWindowDimensions();
-  // Side by side, the sliders leave some of the article visible above the sheet.
-  const isLandscape = width > height;
-  const sliderClassName = isLandscape ? 'flex-1' : undefined;
+  const isTwoPane = useIsTwoPane();
   const fontSegments: Segment<FontFamily>[] = [
     { value: 'literata', label: 'Literata', fontFamily: FONT_FAMILIES.serifBold },
     { value: 'onest', label: 'Onest' },
@@ -26,31 +24,25 @@ export function ReadingSettingsSheet({ onClose }: { onClose: () => void }): Reac
   ];
 
   return (
-    <Sheet title={t`Reading settings`} onClose={onClose}>
-      <View className={isLandscape ? 'flex-row gap-6' : undefined}>
-        <View className={sliderClassName}>
-          <LabeledSlider
-            label={t`Font size`}
-            valueText={i18n.number(fontSize)}
-            value={fontSize}
-            minimumValue={FONT_SIZE_RANGE.min}
-            maximumValue={FONT_SIZE_RANGE.max}
-            step={FONT_SIZE_RANGE.step}
-            onValueChange={(value) => settings.update({ fontSize: value })}
-          />
-        </View>
-        <View className={sliderClassName}>
-          <LabeledSlider
-            label={t`Line spacing`}
-            valueText={i18n.number(lineSpacing)}
-            value={lineSpacing}
-            minimumValue={LINE_SPACING_RANGE.min}
-            maximumValue={LINE_SPACING_RANGE.max}
-            step={LINE_SPACING_RANGE.step}
-            onValueChange={(value) => settings.update({ lineSpacing: value })}
-          />
-        </View>
-      </View>
+    <Sheet title={t`Reading settings`} isOverFirstPane={isTwoPane} onClose={onClose}>
+      <LabeledSlider
+        label={t`Font size`}
+        valueText={i18n.number(fontSize)}
+        value={fontSize}
+        minimumValue={FONT_SIZE_RANGE.min}
+        maximumValue={FONT_SIZE_RANGE.max}
+        step={FONT_SIZE_RANGE.step}
+        onValueChange={(value) => settings.update({ fontSize: value })}
+      />
+      <LabeledSlider
+        label={t`Line spacing`}
+        valueText={i18n.number(lineSpacing)}
+        value={lineSpacing}
+        minimumValue={LINE_SPACING_RANGE.min}
+        maximumValue={LINE_SPACING_RANGE.max}
+        step={LINE_SPACING_RANGE.step}
+        onValueChange={(value) => settings.update({ lineSpacing: value })}
+      />
       <View className="gap-3">
         <SegmentedControl
           label={t`Font`}

@@ -4,7 +4,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { Text } from '@/components/ui/Text';
 import { useShowToast } from '@/components/ui/ToastProvider';
@@ -12,33 +12,26 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/theme/ThemeContext';
 
 interface SearchActionProps {
-  icon: IconName;
   label: string;
   isPrimary?: boolean;
   onPress: () => void;
 }
 
-function SearchAction({
-  icon,
-  label,
-  isPrimary = false,
-  onPress,
-}: SearchActionProps): ReactElement {
+function SearchAction({ label, isPrimary = false, onPress }: SearchActionProps): ReactElement {
   const { colors } = useTheme();
-  const tone = isPrimary ? 'onAccent' : 'accent';
 
   return (
     <ScalePressable
       aria-label={label}
       onPress={onPress}
-      containerStyle={{ flexGrow: 1, flexBasis: isPrimary ? 150 : 120 }}
+      containerStyle={{ flexGrow: 1, maxWidth: '100%' }}
       className={clsx(
-        'min-h-12 grow flex-row items-center justify-center gap-2 rounded-control px-3 py-1.5',
+        'min-h-11 flex-row items-center justify-center gap-1.5 rounded-control px-2.5 py-1.5',
         isPrimary ? 'bg-accent' : 'bg-accent-muted',
       )}
     >
-      <Icon name={icon} size={16} color={colors[tone]} />
-      <Text size="small" weight="bold" tone={tone} className="shrink">
+      {isPrimary && <Icon name="filter" size={15} color={colors.onAccent} />}
+      <Text size="small" weight="bold" tone={isPrimary ? 'onAccent' : 'accent'} className="shrink">
         {label}
       </Text>
     </ScalePressable>
@@ -63,12 +56,11 @@ export function SearchActions({ tags }: { tags: string[] }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       <SearchAction
-        icon="filter"
         label={t`Save as feed filter`}
         isPrimary
         onPress={() => navigation.navigate('FilterEditor', { includeTags: tags })}
       />
-      <SearchAction icon="layout" label={t`Show in My feed`} onPress={showInMyFeed} />
+      <SearchAction label={t`Show in feed`} onPress={showInMyFeed} />
     </View>
   );
 }

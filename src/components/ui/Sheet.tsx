@@ -13,18 +13,26 @@ const SLIDE_CONFIG = { duration: 220 };
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
 const MAX_WIDTH = 520;
+const FIRST_PANE_WIDTH = 352;
 const TOP_MARGIN = 16;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  /** Narrow and at the left edge, so that the second pane stays visible. */
+  isOverFirstPane?: boolean;
 }
 
 /**
  * A bottom sheet, open for as long as it is mounted. It closes by its scrim, by a drag on its
  * header, or by Back. iOS presents one modal at a time, so never mount two at once.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  isOverFirstPane = false,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -51,11 +59,17 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       }
     },
   });
+  const firstPaneStyle = {
+    alignSelf: 'flex-start',
+    maxWidth: FIRST_PANE_WIDTH,
+    // The second pane zeroes the left inset for its children.
+    marginLeft: Math.max(insets.left, insets.right),
+  } as const;
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   return (
-    <ThemedModal onClose={slideOut}>
+    <ThemedModal onClose={onClose} onRequestClose={slideOut}>
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
           role="button"
@@ -67,6 +81,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       <Animated.View
         style={[
           { marginTop: 'auto', alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH },
+          isOverFirstPane && firstPaneStyle,
           slideStyle,
         ]}
       >

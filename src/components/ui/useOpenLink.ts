@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import * as WebBrowser from 'expo-web-browser';
 
 import { isWebUrl } from '@/domain/webUrl';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { useShowToast } from './ToastProvider';
@@ -10,6 +11,7 @@ import { useShowToast } from './ToastProvider';
 export function useOpenLink(): (url: string) => void {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const { linkSource } = useRuntime().services;
   const showToast = useShowToast();
 
   function reportFailure(): void {
@@ -19,6 +21,8 @@ export function useOpenLink(): (url: string) => void {
   return (url) => {
     if (!isWebUrl(url)) return reportFailure();
     const options = { toolbarColor: colors.surface, controlsColor: colors.accent };
-    WebBrowser.openBrowserAsync(url, options).catch(reportFailure);
+    // On iOS the browser would cover a linked article, and the promise is pending while it is open.
+    const unsubscribe = linkSource.subscribe(() => void WebBrowser.dismissBrowser());
+    WebBrowser.openBrowserAsync(url, options).catch(reportFailure).finally(unsubscribe);
   };
 }
