@@ -45,29 +45,17 @@ func (a *api) listArticles(c *gin.Context) error {
 		return err
 	}
 	// Read before the articles: a change that commits in between is sent again, never skipped.
-	nextSince, err := a.Store.ReadArticleClock(c.Request.Context())
+	nextSince, err := a.readArticleClock(c.Request.Context())
 	if err != nil {
 		return err
 	}
-
-	key := pageKey{
-		baseURL:     a.ResolveBaseURL(c.Request),
-		queryString: c.Request.URL.RawQuery,
-		clockMillis: nextSince.UnixMilli(),
-		useGzip:     acceptsGzip(c.Request),
-	}
-	response, err := a.pages.getOrBuild(c.Request.Context(), key, func(ctx context.Context) (encodedResponse, error) {
+	return a.writeCachedJSON(c, nextSince, c.Request.URL.RawQuery, func(ctx context.Context) (any, error) {
 		page, err := a.Store.ListArticles(ctx, query)
 		if err != nil {
-			return encodedResponse{}, err
+			return nil, err
 		}
-		return encodeResponse(convertArticlePage(page, nextSince, key.baseURL), key.useGzip)
+		return convertArticlePage(page, nextSince, a.ResolveBaseURL(c.Request)), nil
 	})
-	if err != nil {
-		return err
-	}
-	writeResponse(c, response)
-	return nil
 }
 
 func convertArticlePage(page store.ArticlePage, nextSince time.Time, baseURL string) articlePageJSON {

@@ -12,6 +12,10 @@ import (
 	"github.com/gin-gonic/gin"
 )
 
+// statusClientClosedRequest, nginx's convention, keeps abandoned requests out of the 5xx metrics.
+// Phones abandon an image whenever it scrolls out of view.
+const statusClientClosedRequest = 499
+
 // handle adapts a handler that returns an error. A *problem is sent as it is. Any other error is a
 // fault of a dependency: it is logged, and sent as 503 so that the client retries.
 func (a *api) handle(timeout time.Duration, handler func(*gin.Context) error) gin.HandlerFunc {
@@ -29,9 +33,11 @@ func (a *api) handle(timeout time.Duration, handler func(*gin.Context) error) gi
 			writeProblem(c, failure)
 			return
 		}
-		if clientCtx.Err() == nil {
-			a.Logger.Error("request failed", "route", c.FullPath(), "error", err)
+		if clientCtx.Err() != nil {
+			c.AbortWithStatus(statusClientClosedRequest)
+			return
 		}
+		a.Logger.Error("request failed", "route", c.FullPath(), "error", err)
 		writeProblem(c, newProblem(http.StatusServiceUnavailable, "the service is temporarily unavailable; retry later"))
 	}
 }

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"context"
 	"encoding/json"
 	"net/http"
 	"net/http/httptest"
@@ -75,6 +76,16 @@ func TestMetricsShowRequestsAndUnmailedFeedback(t *testing.T) {
 		`hortai_feedback_unmailed_messages 1`,
 		`hortai_database_up 1`,
 	})
+}
+
+func TestAbandonedRequestIsNotCountedAsAServerError(t *testing.T) {
+	f := newFixture(t)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	f.sendUndocumentedRequest(httptest.NewRequestWithContext(ctx, http.MethodGet, "/healthz", nil))
+
+	assert.Contains(t, string(f.sendGet("/metrics").body), `_count{route="/healthz",status="499"} 1`)
 }
 
 func TestMetricsReportADatabaseOutage(t *testing.T) {

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"golang.org/x/sync/singleflight"
 
 	"hortai/server/catalog"
 	"hortai/server/internal/metrics"
@@ -39,13 +40,14 @@ type Options struct {
 	ResolveBaseURL func(*http.Request) string
 	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies []string
-	// ResponseCacheBytes bounds the cache of article pages. Zero turns it off.
+	// ResponseCacheBytes bounds the cache of JSON responses. Zero turns it off.
 	ResponseCacheBytes uint64
 }
 
 type api struct {
 	Options
-	pages           *pageCache
+	responses       *responseCache
+	clockReads      singleflight.Group
 	feedbackLimiter *rateLimiter
 }
 
@@ -56,7 +58,7 @@ func init() {
 
 // NewHandler returns the handler of every route.
 func NewHandler(options Options) (http.Handler, error) {
-	a := &api{Options: options, pages: newPageCache(options.ResponseCacheBytes), feedbackLimiter: newRateLimiter()}
+	a := &api{Options: options, responses: newResponseCache(options.ResponseCacheBytes), feedbackLimiter: newRateLimiter()}
 
 	router := gin.New()
 	router.HandleMethodNotAllowed = true

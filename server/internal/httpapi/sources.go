@@ -1,6 +1,9 @@
 package httpapi
 
 import (
+	"context"
+	"encoding/json"
+
 	"github.com/gin-gonic/gin"
 
 	"hortai/server/catalog"
@@ -55,28 +58,40 @@ type sponsorJSON struct {
 	Link       string                 `json:"link"`
 }
 
+// getSources is part of every refresh, and nearly always ends in 304.
 func (a *api) getSources(c *gin.Context) error {
-	publishers, err := a.Store.ListPublishers(c.Request.Context())
+	clockTime, err := a.readArticleClock(c.Request.Context())
 	if err != nil {
 		return err
 	}
+	storedPublishers, err := a.Store.ListPublishers(c.Request.Context())
+	if err != nil {
+		return err
+	}
+	publishers := convertPublishers(storedPublishers, a.ResolveBaseURL(c.Request))
+	// Publishers change without advancing the clock, so they are part of the cache key.
+	encodedPublishers, err := json.Marshal(publishers)
+	if err != nil {
+		return err
+	}
+	return a.writeCachedJSON(c, clockTime, string(encodedPublishers), func(ctx context.Context) (any, error) {
+		return a.buildSources(ctx, publishers)
+	})
+}
+
+func (a *api) buildSources(ctx context.Context, publishers []publisherJSON) (sourcesJSON, error) {
 	tags, tagKeys := convertTags(a.Catalog.Taxonomy.Tags())
-	frequentTags, err := a.Store.ListFrequentTags(c.Request.Context(), tagKeys, frequentTagSampleSize, frequentTagCount)
+	frequentTags, err := a.Store.ListFrequentTags(ctx, tagKeys, frequentTagSampleSize, frequentTagCount)
 	if err != nil {
-		return err
+		return sourcesJSON{}, err
 	}
-	response, err := encodeResponse(sourcesJSON{
-		Publishers:   convertPublishers(publishers, a.ResolveBaseURL(c.Request)),
+	return sourcesJSON{
+		Publishers:   publishers,
 		Rubrics:      convertRubrics(a.Catalog.Taxonomy.Rubrics()),
 		Tags:         tags,
 		FrequentTags: frequentTags,
 		Sponsors:     convertSponsors(a.Catalog.Sponsors),
-	}, acceptsGzip(c.Request))
-	if err != nil {
-		return err
-	}
-	writeResponse(c, response)
-	return nil
+	}, nil
 }
 
 func convertPublishers(publishers []store.Publisher, baseURL string) []publisherJSON {

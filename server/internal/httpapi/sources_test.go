@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"encoding/json"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -29,6 +30,25 @@ func TestSourcesListPublishersWithLogoURLs(t *testing.T) {
 		"id": "north", "name": "Publisher north", "language": "uk", "enabled": true, "addedAt": "2026-03-02T09:00:00.000Z",
 		"feedUrl": "https://north.example/feed.xml", "logoUrl": "https://api.hortai.example/v1/media/logo?width=120"
 	}]`, f.getSourcesField("publishers"))
+}
+
+func TestRepeatedRequestShowsANewPublisher(t *testing.T) {
+	f := newFixture(t)
+	f.sendGet("/v1/sources")
+
+	require.NoError(t, f.database.SyncPublishers(t.Context(), []store.Publisher{storetest.BuildPublisher("north")}))
+
+	assert.Contains(t, f.getSourcesField("publishers"), `"north"`)
+}
+
+func TestSourcesKeepTheirETagAfterAnArticleOfTheSameHour(t *testing.T) {
+	f := newFixture(t)
+	storetest.SaveArticles(t, f.database, storetest.BuildArticle("a", storetest.WithTags("sport")))
+	expected := f.sendGet("/v1/sources").header.Get("ETag")
+
+	storetest.SaveArticles(t, f.database, storetest.BuildArticle("b", storetest.WithTags("economy"), storetest.WithAge(-time.Minute)))
+
+	assert.Equal(t, expected, f.sendGet("/v1/sources").header.Get("ETag"))
 }
 
 func TestSourcesListRubricsInCatalogOrder(t *testing.T) {

@@ -98,6 +98,22 @@ func TestListArticlesFilters(t *testing.T) {
 	}
 }
 
+func TestFilteredListContinuesPastTheOrderedScan(t *testing.T) {
+	database := storetest.NewStore(t)
+	const day = 24 * time.Hour
+	for id, age := range map[string]time.Duration{"a": 0, "b": day - time.Millisecond, "c": day, "d": day, "e": day + time.Millisecond, "f": 20 * day} {
+		storetest.SaveArticles(t, database,
+			storetest.BuildArticle(id, storetest.WithAge(age), storetest.WithTags("kyiv")),
+			storetest.BuildArticle(id+"-untagged", storetest.WithAge(age)))
+	}
+
+	for limit := 1; limit <= 7; limit++ {
+		query := store.ArticleQuery{Tags: []string{"kyiv"}, Before: &store.Cursor{PublishedAt: storetest.BaseTime}, Limit: limit}
+
+		assert.Equal(t, []string{"a", "b", "c", "d", "e", "f"}, listAllPages(t, database, query), "limit %d", limit)
+	}
+}
+
 func TestSinceListsNewLateAndEditedArticlesInOrder(t *testing.T) {
 	database := storetest.NewStore(t)
 	storetest.SaveArticles(t, database, storetest.BuildArticle("unchanged"), storetest.BuildArticle("edited"))
