@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { FeedbackFields } from '@/components/feedback/FeedbackFields';
 import { FeedbackHistory } from '@/components/feedback/FeedbackHistory';
@@ -15,6 +14,7 @@ import { useShowToast } from '@/components/ui/ToastProvider';
 import { feedbackFormSchema, type FeedbackDraft, type FeedbackMessage } from '@/domain/feedback';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSectionScroll } from '@/hooks/useSectionScroll';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 
 const EMPTY_DRAFT: FeedbackDraft = { type: 'source', text: '', sourceUrl: '' };
@@ -28,7 +28,8 @@ export function FeedbackScreen(): ReactElement {
   const { feedback } = useRuntime();
   const showToast = useShowToast();
   const isOffline = useIsOffline();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const sectionScroll = useSectionScroll<keyof FeedbackDraft>();
+  const { scrollRef } = sectionScroll;
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(feedbackFormSchema),
     defaultValues: EMPTY_DRAFT,
@@ -80,7 +81,7 @@ export function FeedbackScreen(): ReactElement {
         />
       )}
       {editedId && <Banner icon="edit-2" tone="accent" title={t`Editing an unsent message`} />}
-      <FeedbackFields control={control} />
+      <FeedbackFields control={control} sectionScroll={sectionScroll} />
       <View className="gap-2">
         <Button label={t`Send`} icon="send" onPress={() => handleSubmit(submitDraft)()} />
         {editedId && (

@@ -31,16 +31,17 @@ test(
   },
 );
 
-test('queued feedback is sent after a restart', { tag: '@offline' }, async ({ page, phone }) => {
+test('queued feedback is sent at the next launch', { tag: '@offline' }, async ({ page, phone }) => {
   await phone.launchAndOnboard();
   await openFeedback(page);
   await phone.setAirplaneMode(true);
   await sendMessage(page, MESSAGE);
   await expect(page.getByText('Saved. We will send it as soon as we can.')).toBeVisible();
 
+  await page.goto('about:blank');
+  await phone.setAirplaneMode(false);
   await phone.launch();
   await openFeedback(page);
-  await phone.setAirplaneMode(false);
 
   await expect(page.getByText('Sent', { exact: true })).toBeVisible();
 });

@@ -7,6 +7,12 @@ test('feed settings', async ({ page, phone, t, capture }) => {
   await page.getByRole('switch').nth(1).click();
   await capture('feed-settings-rubrics');
 
+  await page.getByTestId('drag-handle-war').hover();
+  await page.mouse.down();
+  await page.getByTestId('drag-handle-politics').hover({ force: true, position: { x: 24, y: 50 } });
+  await capture('feed-settings-drag');
+  await page.mouse.up();
+
   await getButton(page, t('Reorder')).click();
   await capture('feed-settings-reorder');
 
@@ -32,6 +38,7 @@ test('feed settings without sources', async ({ page, phone, t, capture }) => {
   await getButton(page, t('Feed settings')).click();
   await page.getByRole('radio', { name: t('Publishers') }).click();
   await getButton(page, t('Retry')).waitFor();
+  await page.getByText(t("Couldn't refresh")).waitFor({ state: 'detached' });
   await capture('feed-settings-publishers-error');
 
   await page.route('**/v1/**', () => undefined);

@@ -37,6 +37,9 @@ test('feedback', async ({ page, phone, t, capture }) => {
   await page.getByRole('radio', { name: t('Idea') }).click();
   await messageField.fill('Було б зручно слухати статті дорогою на роботу.');
   await sendButton.click();
+  const toast = page.getByText(t('Saved. We will send it as soon as we can.'));
+  await toast.waitFor();
+  await toast.waitFor({ state: 'detached' });
   await scrollTo(page.getByRole('heading', { name: t('Your messages') }), 'start');
   await capture('feedback-history');
 

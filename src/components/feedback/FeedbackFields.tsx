@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldError } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
 import {
@@ -10,11 +11,18 @@ import {
   type FeedbackDraft,
   type FeedbackErrorCode,
 } from '@/domain/feedback';
+import type { SectionScroll } from '@/hooks/useSectionScroll';
 
 import { FeedbackTypePicker } from './FeedbackTypePicker';
 import { FEEDBACK_TYPE_DETAILS } from './feedbackTypes';
 
-export function FeedbackFields({ control }: { control: Control<FeedbackDraft> }): ReactElement {
+interface FeedbackFieldsProps {
+  control: Control<FeedbackDraft>;
+  /** Keeps the focused field above the keyboard. */
+  sectionScroll: SectionScroll<keyof FeedbackDraft>;
+}
+
+export function FeedbackFields({ control, sectionScroll }: FeedbackFieldsProps): ReactElement {
   const { t } = useLingui();
   const type = useController({ control, name: 'type' });
   const text = useController({ control, name: 'text' });
@@ -33,24 +41,30 @@ export function FeedbackFields({ control }: { control: Control<FeedbackDraft> })
   return (
     <>
       <FeedbackTypePicker value={type.field.value} onChange={type.field.onChange} />
-      <TextField
-        field={text.field}
-        label={t`Message`}
-        placeholder={t(FEEDBACK_TYPE_DETAILS[type.field.value].placeholder)}
-        multiline
-        counter={{ count: countFeedbackLength(text.field.value), limit: MAX_FEEDBACK_LENGTH }}
-        error={translateError(text.fieldState.error)}
-      />
-      <TextField
-        field={sourceUrl.field}
-        label={t`Source URL (optional)`}
-        placeholder="https://"
-        inputMode="url"
-        enterKeyHint="done"
-        autoCapitalize="none"
-        autoCorrect={false}
-        error={translateError(sourceUrl.fieldState.error)}
-      />
+      <View onLayout={(event) => sectionScroll.recordOffset('text', event)}>
+        <TextField
+          field={text.field}
+          label={t`Message`}
+          placeholder={t(FEEDBACK_TYPE_DETAILS[type.field.value].placeholder)}
+          multiline
+          counter={{ count: countFeedbackLength(text.field.value), limit: MAX_FEEDBACK_LENGTH }}
+          error={translateError(text.fieldState.error)}
+          onFocus={() => sectionScroll.scrollToSection('text')}
+        />
+      </View>
+      <View onLayout={(event) => sectionScroll.recordOffset('sourceUrl', event)}>
+        <TextField
+          field={sourceUrl.field}
+          label={t`Source URL (optional)`}
+          placeholder="https://"
+          inputMode="url"
+          enterKeyHint="done"
+          autoCapitalize="none"
+          autoCorrect={false}
+          error={translateError(sourceUrl.fieldState.error)}
+          onFocus={() => sectionScroll.scrollToSection('sourceUrl')}
+        />
+      </View>
     </>
   );
 }

@@ -18,7 +18,7 @@ function SampleImage(): ReactElement {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 200 100" preserveAspectRatio="xMidYMid slice">
       <Rect width={200} height={100} fill={sky} />
-      <Circle cx={116} cy={44} r={19} fill={sun} />
+      <Circle cx={116} cy={46} r={16} fill={sun} />
       <Path d="M0 66Q45 46 100 62T200 56V100H0z" fill={farField} />
       <Path d="M0 84Q70 66 130 79T200 80V100H0z" fill={nearField} />
     </Svg>
