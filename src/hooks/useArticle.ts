@@ -41,7 +41,8 @@ export function useArticle(id: string): ArticleView {
       queryFn: async () => (await downloader.downloadArticles([id]))[0] ?? null,
       enabled: !isOffline,
       refetchInterval: ({ state }) =>
-        state.data?.bodyStatus === 'pending' && state.dataUpdateCount < MAX_POLL_COUNT
+        state.data?.bodyStatus === 'pending' &&
+        state.dataUpdateCount + state.errorUpdateCount < MAX_POLL_COUNT
           ? PENDING_BODY_POLL_INTERVAL_MS
           : false,
     },
