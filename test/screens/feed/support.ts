@@ -1,0 +1,48 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import type { Article } from '@/api/generated/hortai.schemas';
+
+import { createTestServices, type TestServices } from '../../fakes/createTestServices';
+
+export function createServicesWith(...articles: Article[]) {
+  const services = createTestServices();
+  services.server.publish(...articles);
+  return services;
+}
+
+/** A card's accessible name starts with its title. */
+function createCardQuery(title: string) {
+  return { name: new RegExp(`^${title}, `) };
+}
+
+export function findCard(title: string) {
+  return screen.findByRole('button', createCardQuery(title));
+}
+
+export function queryCard(title: string) {
+  return screen.queryByRole('button', createCardQuery(title));
+}
+
+export function listCardTitles(): string[] {
+  return screen
+    .queryAllByTestId(/-card$/)
+    .map(({ props }) => props.accessibilityLabel.split(', ')[0]);
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressTab(name: string) {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function runCardAction(title: string, actionLabel: string) {
+  await userEvent.longPress(await findCard(title));
+  await pressButton(actionLabel);
+}
+
+export async function resumeApp({ lifecycle }: TestServices) {
+  await act(async () => lifecycle.setForeground(false));
+  await act(async () => lifecycle.setForeground(true));
+}

@@ -1,0 +1,60 @@
+import { dragLeft, getCards, longPress } from '../e2e/support/feed';
+import { expect, test } from './support';
+
+test('rubrics and publishers', async ({ page, phone, t, capture }) => {
+  await phone.launchAndOnboard();
+  await page.getByRole('tab', { name: t('Rubrics') }).click();
+  await capture('rubrics');
+  await page
+    .getByRole('tablist', { name: t('Rubrics') })
+    .getByRole('tab')
+    .nth(2)
+    .click();
+  await capture('rubrics-economy');
+
+  await page.getByRole('tab', { name: t('Publishers') }).click();
+  await capture('publishers');
+  await page.getByRole('searchbox').fill('вечірня зоря');
+  await capture('publishers-nothing-found');
+  await page.getByRole('searchbox').fill('верб');
+  await capture('publishers-search');
+  await page.getByRole('button', { name: 'Вербоград сьогодні' }).click();
+  await capture('publisher-feed');
+});
+
+test('rubrics and publishers without news', async ({ page, phone, t, capture }) => {
+  await page.route(/\/v1\/articles/, (route) =>
+    route.fulfill({
+      json: { articles: [], nextBefore: null, nextSince: new Date().toISOString() },
+    }),
+  );
+  await phone.launchAndOnboard();
+  await expect(page.getByText(t('No news here yet'))).toBeVisible();
+  await capture('feed-no-news');
+
+  await page.getByRole('tab', { name: t('Rubrics') }).click();
+  await capture('rubrics-empty');
+
+  await page.getByRole('tab', { name: t('Publishers') }).click();
+  await page.getByRole('button', { name: 'Лівий берег Верби' }).click();
+  await capture('publisher-feed-empty');
+});
+
+test('bookmarks', async ({ page, phone, t, capture }) => {
+  await phone.launchAndOnboard();
+  await page.getByRole('tab', { name: t('Bookmarks') }).click();
+  await capture('bookmarks-empty');
+
+  await page.getByRole('button', { name: t('Go to the feed') }).click();
+  for (const index of [0, 1, 2]) {
+    await longPress(getCards(page).nth(index));
+    await page.getByRole('button', { name: t('Bookmark'), exact: true }).click();
+  }
+  await page.getByRole('tab', { name: t('Bookmarks') }).click();
+  await capture('bookmarks');
+
+  await dragLeft(page, getCards(page).first(), 150);
+  await capture('bookmarks-swipe');
+  await page.mouse.up();
+  await capture('bookmarks-undo');
+});
