@@ -1,19 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArticleView } from '@/components/article/ArticleView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useIsTwoPane } from '@/hooks/useIsTwoPane';
+import { useListWidth } from '@/hooks/useListWidth';
 
 import { useArticleSelection } from './ArticleSelection';
-
-const LIST_WIDTH_RATIO = 0.4;
-const MIN_LIST_WIDTH = 340;
-const MAX_LIST_WIDTH = 420;
 
 /** Puts the open article beside its children when there is room. The children never remount. */
 export function TwoPaneLayout({ children }: PropsWithChildren): ReactElement {
@@ -21,7 +18,7 @@ export function TwoPaneLayout({ children }: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isTwoPane = useIsTwoPane();
-  const { width } = useWindowDimensions();
+  const listWidth = useListWidth();
   const insets = useSafeAreaInsets();
   const { articleId, selectArticle } = useArticleSelection((state) => state);
 
@@ -37,7 +34,6 @@ export function TwoPaneLayout({ children }: PropsWithChildren): ReactElement {
     [insets, isTwoPane],
   );
   const articleInsets = useMemo(() => ({ ...insets, left: 0 }), [insets]);
-  const listWidth = Math.min(Math.max(width * LIST_WIDTH_RATIO, MIN_LIST_WIDTH), MAX_LIST_WIDTH);
 
   return (
     <View className="flex-1 flex-row">

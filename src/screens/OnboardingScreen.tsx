@@ -50,7 +50,10 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScrollView contentContainerClassName="w-full max-w-column gap-2 self-center px-4 pb-2 pt-4">
+      <ScrollView
+        persistentScrollbar
+        contentContainerClassName="w-full max-w-column gap-2 self-center px-4 py-4"
+      >
         <View className="mb-2 gap-2 px-1">
           <LargeTitle>{t`What interests you?`}</LargeTitle>
           <Text tone="secondary">{t`Choose rubrics for your feed. You can change them at any time.`}</Text>
@@ -65,17 +68,16 @@ export function OnboardingScreen(): ReactElement {
           ))}
         </TileGrid>
       </ScrollView>
-      <View
-        className="w-full max-w-column flex-row flex-wrap items-center gap-x-6 gap-y-2 self-center px-4 pt-1"
-        style={{ paddingBottom: bottom + 12 }}
-      >
-        <LanguageChips />
-        <View className="grow basis-60">
-          <Button
-            label={hasSelection ? t`Continue` : t`Choose at least one rubric`}
-            isDisabled={!hasSelection}
-            onPress={() => settings.update({ onboarded: true })}
-          />
+      <View className="border-t border-border" style={{ paddingBottom: bottom }}>
+        <View className="w-full max-w-column flex-row flex-wrap items-center gap-x-6 gap-y-2 self-center px-4 pb-3 pt-2">
+          <LanguageChips />
+          <View className="grow basis-60">
+            <Button
+              label={hasSelection ? t`Continue` : t`Choose at least one rubric`}
+              isDisabled={!hasSelection}
+              onPress={() => settings.update({ onboarded: true })}
+            />
+          </View>
         </View>
       </View>
     </Screen>

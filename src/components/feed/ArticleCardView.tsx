@@ -6,6 +6,7 @@ import { PublisherByline } from '@/components/publisher/PublisherByline';
 import type { PublisherIdentity } from '@/components/publisher/PublisherLogo';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useListWidth } from '@/hooks/useListWidth';
 import { useSetting } from '@/hooks/useSettings';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -14,6 +15,8 @@ import { CardSurface } from './CardSurface';
 const MAX_TITLE_LINE_COUNT = 4;
 // Keeps the title of an expanded card on screen in landscape.
 const MAX_LEAD_IMAGE_HEIGHT_RATIO = 0.3;
+// In a narrower list the byline runs under the thumbnail, so that publishers' names still fit.
+const MIN_WIDTH_WITH_INLINE_BYLINE = 370;
 
 export type CardVariant = 'compact' | 'expanded';
 
@@ -58,24 +61,31 @@ function CardByline({ publisher, age, isRead, isBookmarked }: ArticleCardViewPro
 
 function CompactContent(props: ArticleCardViewProps): ReactElement {
   const { image, isRead } = props;
+  const { fontScale } = useWindowDimensions();
   const isDense = useSetting('cardDensity') === 'compact';
+  const isNarrow = useListWidth() / fontScale < MIN_WIDTH_WITH_INLINE_BYLINE;
+  const gap = isDense ? 'gap-1' : 'gap-2';
 
   return (
-    <View className={clsx('flex-row gap-3 pl-4 pr-3.5', isDense ? 'py-2.5' : 'py-3.5')}>
-      <View className={clsx('flex-1 justify-between', isDense ? 'gap-1' : 'gap-2')}>
-        <CardTitle {...props} />
-        <CardByline {...props} />
-      </View>
-      {image && !isDense && (
-        <View
-          className={clsx(
-            'h-20 w-20 overflow-hidden rounded-[14px] bg-surface-muted',
-            isRead && 'opacity-60',
-          )}
-        >
-          {image}
+    <View className={clsx('pl-4 pr-3.5', gap, isDense ? 'py-2.5' : 'py-3.5')}>
+      <View className="flex-row gap-3">
+        <View className={clsx('flex-1 justify-between', gap)}>
+          <CardTitle {...props} />
+          {!isNarrow && <CardByline {...props} />}
         </View>
-      )}
+        {image && !isDense && (
+          <View
+            className={clsx(
+              'overflow-hidden rounded-[14px] bg-surface-muted',
+              isNarrow ? 'h-16 w-16' : 'h-20 w-20',
+              isRead && 'opacity-60',
+            )}
+          >
+            {image}
+          </View>
+        )}
+      </View>
+      {isNarrow && <CardByline {...props} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -26,14 +26,14 @@ export function FilterChipRow(): ReactElement {
     .filter((tag) => !activeTags.includes(tag))
     .slice(0, MAX_SUGGESTED_TAG_COUNT);
 
+  // Pinned filters and active tags lead the row, and the reader must see why the feed changed.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+  }, [pinnedFilters.length, activeTags.length]);
+
   function editFilter(filterId: string): void {
     setIsSheetOpen(false);
     navigation.navigate('FilterEditor', { filterId });
-  }
-
-  function activateTag(tag: string): void {
-    runtime.filters.activateTag(tag);
-    scrollViewRef.current?.scrollTo({ x: 0 });
   }
 
   return (
@@ -90,7 +90,7 @@ export function FilterChipRow(): ReactElement {
               label={label}
               aria-label={t`Filter by tag ${label}`}
               icon="hash"
-              onPress={() => activateTag(tag)}
+              onPress={() => runtime.filters.activateTag(tag)}
             />
           );
         })}
