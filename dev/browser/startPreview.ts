@@ -12,11 +12,14 @@ import { createBrowserFileStore } from './fileStore';
 import { createBrowserKeyValueStore } from './keyValueStore';
 import { createBrowserLinkSource } from './linkSource';
 import { createBrowserNetworkMonitor } from './networkMonitor';
+import { keepCoveredScreensLaidOut } from './screenLayout';
 import { createBrowserShareSheet } from './shareSheet';
 
 // The query string takes `apiUrl`, `theme`, `link` (the link that launched the app) and `purchase`
 // (the outcome of every purchase).
 const query = new URLSearchParams(location.search);
+
+keepCoveredScreensLaidOut();
 
 const getRuntime = startApp({
   apiUrl: query.get('apiUrl') ?? `http://${location.hostname}:8080`,
