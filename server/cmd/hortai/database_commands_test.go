@@ -32,6 +32,16 @@ func TestCommandsNameAMissingDatabaseURL(t *testing.T) {
 	}
 }
 
+func TestListCommandsNameAnUnmigratedDatabase(t *testing.T) {
+	t.Setenv("DATABASE_URL", storetest.CreateDatabase(t))
+
+	for _, name := range []string{"list-feedback", "list-feeds"} {
+		_, err := executeRootCommand(t, name)
+
+		assert.ErrorContains(t, err, "run `hortai migrate`", name)
+	}
+}
+
 func TestSecondMigrateAppliesNothing(t *testing.T) {
 	t.Setenv("DATABASE_URL", storetest.CreateDatabase(t))
 	_, err := executeRootCommand(t, "migrate")

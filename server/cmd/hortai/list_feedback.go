@@ -5,6 +5,8 @@ import (
 	"time"
 
 	"github.com/spf13/cobra"
+
+	"hortai/server/internal/store"
 )
 
 const defaultFeedbackLimit = 100
@@ -25,19 +27,19 @@ func newListFeedbackCommand() *cobra.Command {
 		Args:  cobra.NoArgs,
 	}
 	limit := command.Flags().Int("limit", defaultFeedbackLimit, "maximum number of messages")
-	command.RunE = func(command *cobra.Command, _ []string) error { return listFeedback(command, *limit) }
+	command.PreRunE = func(*cobra.Command, []string) error {
+		if *limit < 1 {
+			return fmt.Errorf("--limit must be at least 1, not %d", *limit)
+		}
+		return nil
+	}
+	command.RunE = runWithStore(func(command *cobra.Command, database *store.Store) error {
+		return listFeedback(command, database, *limit)
+	})
 	return command
 }
 
-func listFeedback(command *cobra.Command, limit int) error {
-	if limit < 1 {
-		return fmt.Errorf("--limit must be at least 1, not %d", limit)
-	}
-	database, err := openStore(command.Context())
-	if err != nil {
-		return err
-	}
-	defer database.Close()
+func listFeedback(command *cobra.Command, database *store.Store, limit int) error {
 	messages, err := database.ListFeedback(command.Context(), limit)
 	if err != nil {
 		return err

@@ -17,18 +17,13 @@ func newListFeedsCommand() *cobra.Command {
 		Use:   "list-feeds",
 		Short: "Show each feed's last success, last error and share of articles with full text",
 		Args:  cobra.NoArgs,
-		RunE: func(command *cobra.Command, _ []string) error {
-			database, err := openStore(command.Context())
-			if err != nil {
-				return err
-			}
-			defer database.Close()
+		RunE: runWithStore(func(command *cobra.Command, database *store.Store) error {
 			reports, err := database.ListFeedReports(command.Context())
 			if err != nil {
 				return err
 			}
 			return writeFeedTable(command.OutOrStdout(), reports)
-		},
+		}),
 	}
 }
 

@@ -2,8 +2,10 @@ package store
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 
@@ -13,6 +15,7 @@ import (
 const (
 	migrationLockRetrySeconds = 1
 	migrationLockAttemptCount = 600
+	undefinedTableCode        = "42P01"
 )
 
 // Migrate applies the pending migrations and returns their number. An advisory lock lets
@@ -31,4 +34,12 @@ func (s *Store) Migrate(ctx context.Context) (int, error) {
 		return 0, fmt.Errorf("apply migrations: %w", err)
 	}
 	return len(results), nil
+}
+
+// ExplainMissingSchema replaces the error of a query on a database that has not been migrated.
+func ExplainMissingSchema(err error) error {
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.Code == undefinedTableCode {
+		return errors.New("the database at DATABASE_URL has no Hortai tables: check the URL, or run `hortai migrate`")
+	}
+	return err
 }
