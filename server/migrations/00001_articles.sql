@@ -27,15 +27,16 @@ CREATE TABLE articles (
 );
 
 CREATE INDEX articles_list_order ON articles (published_at DESC, id);
-CREATE INDEX articles_by_publisher ON articles (publisher_id, published_at DESC, id);
-CREATE INDEX articles_by_rubric ON articles (rubric_id, published_at DESC, id);
+-- Each of these two includes the other's column, so that a filter on both reads no table row to reject it.
+CREATE INDEX articles_by_publisher ON articles (publisher_id, published_at DESC, id) INCLUDE (rubric_id);
+CREATE INDEX articles_by_rubric ON articles (rubric_id, published_at DESC, id) INCLUDE (publisher_id);
 CREATE INDEX articles_by_update ON articles (updated_at, published_at) INCLUDE (id);
 -- Every tag search reads the whole pending list, so it is kept small (kilobytes).
 CREATE INDEX articles_by_tag ON articles USING gin (tags) WITH (gin_pending_list_limit = 256);
 
 -- With the default sample the planner overestimates rare tags and scans articles_list_order for them.
 ALTER TABLE articles ALTER COLUMN tags SET STATISTICS 500;
--- Frequent vacuums keep the visibility map current, which index-only scans of articles_by_update need.
+-- Frequent vacuums keep the visibility map current, which index-only scans need.
 ALTER TABLE articles SET (
     autovacuum_vacuum_scale_factor = 0.02,
     autovacuum_vacuum_insert_scale_factor = 0.02,
