@@ -6,6 +6,7 @@ import { CurrentTimeProvider } from '@/hooks/useCurrentTime';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSetting, useThemeId } from '@/hooks/useSettings';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { usePendingLink } from '@/navigation/usePendingLink';
 import { FailureScreen } from '@/screens/FailureScreen';
 
 import { AppFrame } from './AppFrame';
@@ -16,6 +17,8 @@ export function App(): ReactElement {
   const runtime = useRuntime();
   const themeId = useThemeId();
   const language = useSetting('language');
+  // Outside the error boundary, so that Retry does not open the launch link again.
+  const pendingLink = usePendingLink();
   useEffect(() => startRuntime(runtime), [runtime]);
 
   return (
@@ -26,7 +29,7 @@ export function App(): ReactElement {
         <ToastProvider>
           <EventToasts />
           <CurrentTimeProvider>
-            <RootNavigator />
+            <RootNavigator pendingLink={pendingLink} />
           </CurrentTimeProvider>
         </ToastProvider>
       </ErrorBoundary>

@@ -22,6 +22,7 @@ import { ArticleSelectionProvider } from './ArticleSelection';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useDeepLinks } from './useDeepLinks';
+import type { PendingLink } from './usePendingLink';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -40,13 +41,13 @@ function createNavigationTheme({ kind, colors }: Theme): NavigationTheme {
   };
 }
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ pendingLink }: { pendingLink: PendingLink }): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const isOnboarded = useSetting('onboarded');
   const [isMounted, setIsMounted] = useState(false);
-  useDeepLinks(navigation, isMounted && isOnboarded);
+  useDeepLinks(navigation, pendingLink, isMounted && isOnboarded);
 
   return (
     <ArticleSelectionProvider>

@@ -2,30 +2,40 @@ import { CommonActions, type NavigationContainerRef } from '@react-navigation/na
 import { useEffect } from 'react';
 
 import { parseDeepLink } from '@/domain/deepLink';
-import { useRuntime } from '@/hooks/useRuntime';
-import { logError } from '@/utils/logError';
 
 import type { RootStackParamList } from './routes';
+import type { PendingLink } from './usePendingLink';
 
 type RootNavigation = NavigationContainerRef<RootStackParamList>;
 
-/** Opens My feed, and the linked article above it, so that Back leads to My feed. */
+/**
+ * Opens My feed, and the linked article above it, so that Back leads to My feed. It is one action,
+ * so a form with unsaved edits allows or blocks all of it.
+ */
 function openLink(navigation: RootNavigation, url: string): void {
+  const state = navigation.getRootState();
+  if (!state) return;
+
   const link = parseDeepLink(url);
-  navigation.dispatch(CommonActions.navigate('Tabs', { screen: 'MyFeed' }, { pop: true }));
-  if (link.kind === 'article') navigation.navigate('Article', { articleId: link.articleId });
+  // The tabs keep their key and state, and therefore their scroll positions.
+  const currentTabs = state.routes.find(({ name }) => name === 'Tabs');
+  const tabs = { ...currentTabs, name: 'Tabs', params: { screen: 'MyFeed' } };
+  const routes =
+    link.kind === 'article'
+      ? [tabs, { name: 'Article', params: { articleId: link.articleId } }]
+      : [tabs];
+  navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
 }
 
-/** Follows links while `isReady`. The launch link therefore waits for the end of onboarding. */
-export function useDeepLinks(navigation: RootNavigation, isReady: boolean): void {
-  const { linkSource } = useRuntime().services;
-
+/** Opens `pendingLink` once `isReady`, so a link waits for the end of onboarding. */
+export function useDeepLinks(
+  navigation: RootNavigation,
+  pendingLink: PendingLink,
+  isReady: boolean,
+): void {
   useEffect(() => {
-    if (!isReady) return;
-    linkSource
-      .getInitialUrl()
-      .then((url) => url && openLink(navigation, url))
-      .catch(logError);
-    return linkSource.subscribe((url) => openLink(navigation, url));
-  }, [isReady, linkSource, navigation]);
+    if (!isReady || pendingLink.url === null) return;
+    pendingLink.clear();
+    openLink(navigation, pendingLink.url);
+  }, [isReady, navigation, pendingLink]);
 }
