@@ -1,3 +1,4 @@
+import { dragRubric } from '../e2e/support/dragRubric';
 import { getButton, scrollTo } from './controls';
 import { test } from './support';
 
@@ -7,9 +8,7 @@ test('feed settings', async ({ page, phone, t, capture }) => {
   await page.getByRole('switch').nth(1).click();
   await capture('feed-settings-rubrics');
 
-  await page.getByTestId('drag-handle-war').hover();
-  await page.mouse.down();
-  await page.getByTestId('drag-handle-politics').hover({ force: true, position: { x: 24, y: 50 } });
+  await dragRubric(page, 'war', 1.3);
   await capture('feed-settings-drag');
   await page.mouse.up();
 
