@@ -17,6 +17,7 @@ export const test = baseTest.extend<PhoneOptions & { phone: Phone }, { server: T
   locale: ({ language }, provide) => provide(language),
 
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
     async ({}, provide) => {
       const server = await TestServer.start();
       await provide(server);
