@@ -37,7 +37,7 @@ func NewSMTPSender(settings config.Mail) (*SMTPSender, error) {
 	}
 	client, err := mail.NewClient(settings.Host, options...)
 	if err != nil {
-		return nil, fmt.Errorf("SMTP settings are invalid: %w", err)
+		return nil, fmt.Errorf("SMTP_HOST or SMTP_PORT is invalid: %w", err)
 	}
 	return &SMTPSender{client: client, from: settings.From, to: settings.To}, nil
 }

@@ -31,7 +31,7 @@ type s3Storage struct {
 func NewS3Storage(ctx context.Context, config S3Config) (Storage, error) {
 	endpoint, err := url.Parse(config.Endpoint)
 	if err != nil || !isOriginURL(endpoint) {
-		return nil, fmt.Errorf("S3 endpoint must be an http or https URL without a path, not %q", config.Endpoint)
+		return nil, fmt.Errorf("S3_ENDPOINT must be an http or https URL without a path, not %q", config.Endpoint)
 	}
 	client, err := minio.New(endpoint.Host, &minio.Options{
 		Creds:  credentials.NewStaticV4(config.AccessKey, config.SecretKey, ""),

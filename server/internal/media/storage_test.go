@@ -91,5 +91,5 @@ func TestNewS3StorageNamesAMissingBucket(t *testing.T) {
 func TestNewS3StorageNamesAMalformedEndpoint(t *testing.T) {
 	_, err := NewS3Storage(t.Context(), S3Config{Endpoint: "s3.example", Bucket: "media"})
 
-	assert.ErrorContains(t, err, "S3 endpoint must be")
+	assert.ErrorContains(t, err, "S3_ENDPOINT must be")
 }
