@@ -57,7 +57,7 @@ func (r *responseCache) getOrBuild(ctx context.Context, key responseKey, build r
 	if r.entries == nil {
 		return r.buildInSlot(ctx, key, build)
 	}
-	// The cache admits by frequency, so the popular responses of a past clock value would keep new ones out.
+	// No request can ask for a past clock value again, and its popular entries would displace new ones.
 	if r.lastClockMillis.Swap(key.clockMillis) < key.clockMillis {
 		r.entries.InvalidateAll()
 	}

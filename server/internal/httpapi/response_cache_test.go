@@ -26,15 +26,18 @@ func countBuilds(t *testing.T, cache *responseCache, key responseKey, requestCou
 	return buildCount
 }
 
-func TestPopularResponsesOfAPastClockValueDoNotKeepANewOneOut(t *testing.T) {
+func TestEachResponseIsBuiltOncePerClockValueWhenOnlyCurrentOnesFit(t *testing.T) {
+	const clockValueCount, queryCount = 5, 10
 	cache := newResponseCache(1 << 20)
-	for index := range 10 {
-		countBuilds(t, cache, responseKey{input: fmt.Sprint(index), clockMillis: 1}, 20)
+
+	buildCount := 0
+	for clockMillis := range int64(clockValueCount) {
+		for index := range queryCount {
+			buildCount += countBuilds(t, cache, responseKey{input: fmt.Sprint(index), clockMillis: clockMillis}, 30)
+		}
 	}
 
-	buildCount := countBuilds(t, cache, responseKey{clockMillis: 2}, 20)
-
-	assert.Equal(t, 1, buildCount)
+	assert.Equal(t, clockValueCount*queryCount, buildCount)
 }
 
 func TestFailedBuildIsNotCached(t *testing.T) {
