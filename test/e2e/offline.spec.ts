@@ -11,6 +11,7 @@ import {
 } from './support/feed';
 import { listMyFeedTitles } from './support/listMyFeedTitles';
 import { expect, test } from './support/test';
+import { waitForSavedImages } from './support/waitForSavedImages';
 
 const TITLE = 'Нова підстанція дасть світло ще сорока тисячам осель уже до лютого';
 const LAST_PARAGRAPH = /Будівництво коштувало 212 мільйонів гривень/;
@@ -29,14 +30,6 @@ async function isSavedImageLoaded(container: Locator) {
     .evaluateAll((images: HTMLImageElement[]) =>
       images.some(({ src, naturalWidth }) => src.startsWith('blob:') && naturalWidth > 400),
     );
-}
-
-/** The app downloads images with fetch, while it displays them with image requests. */
-function waitForImageDownload(page: Page, url: string | null) {
-  return page.waitForResponse(
-    (response) => response.url() === url && response.request().resourceType() === 'fetch',
-    { timeout: 60_000 },
-  );
 }
 
 test.describe('reading offline', { tag: '@offline' }, () => {
@@ -62,12 +55,7 @@ test.describe('reading offline', { tag: '@offline' }, () => {
     phone,
     server,
   }) => {
-    const articles = await server.listArticles({ publisherIds: 'verbohrad-sohodni' });
-    // Images are saved newest first, so the download of an old one follows the save of a new one.
-    const oldImageUrl = articles.filter(({ imageUrl }) => imageUrl)[4]?.imageUrl ?? null;
-    const download = waitForImageDownload(page, oldImageUrl);
-    await phone.launchAndOnboard();
-    await download;
+    await Promise.all([waitForSavedImages(page, server), phone.launchAndOnboard()]);
 
     await phone.setAirplaneMode(true);
     await phone.launch();

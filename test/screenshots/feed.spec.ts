@@ -4,6 +4,7 @@ import type { Article } from '@/api/generated/hortai.schemas';
 import { getPosition } from '@/domain/position';
 
 import { getCards, longPress, scrollList, scrollToFooter } from '../e2e/support/feed';
+import { waitForSavedImages } from '../e2e/support/waitForSavedImages';
 import type { Translate } from './createTranslator';
 import { expect, test } from './support';
 
@@ -41,8 +42,8 @@ test('onboarding', async ({ page, phone, t, capture }) => {
   await capture('onboarding-some-off');
 });
 
-test('My feed', async ({ page, phone, t, capture }) => {
-  await phone.launchAndOnboard();
+test('My feed', async ({ page, phone, server, t, capture }) => {
+  await Promise.all([waitForSavedImages(page, server), phone.launchAndOnboard()]);
   await expect(getCards(page).first()).toBeVisible();
   await capture('feed');
 
@@ -137,6 +138,7 @@ test('My feed in other layouts', async ({ page, phone, t, capture }) => {
   await getButton(page, t('Clear')).click();
   await getButton(page, t('Back')).click();
   await expect(page.getByText(t('Saved news was cleared'))).toBeVisible();
+  await expect(page.getByText(t('Cache cleared'))).toBeHidden();
   await capture('feed-cleared');
 });
 
@@ -155,6 +157,7 @@ test('lists before the first download', async ({ page, phone, t, capture }) => {
   await page.route(API_PATTERN, (route) => route.fulfill({ status: 500 }));
   await phone.setAirplaneMode(false);
   await expect(page.getByText(t("Couldn't load the news"))).toBeVisible();
+  await expect(page.getByText(t("Couldn't refresh"))).toBeHidden();
   await captureBothTabs('error');
 
   await page.route(API_PATTERN, () => undefined);

@@ -1,4 +1,4 @@
-import { dragLeft, getCards, longPress } from '../e2e/support/feed';
+import { dragLeft, getCard, getCards, listVisibleTitles, longPress } from '../e2e/support/feed';
 import { expect, test } from './support';
 
 test('rubrics and publishers', async ({ page, phone, t, capture }) => {
@@ -53,7 +53,8 @@ test('bookmarks', async ({ page, phone, t, capture }) => {
   await page.getByRole('tab', { name: t('Bookmarks') }).click();
   await capture('bookmarks');
 
-  await dragLeft(page, getCards(page).first(), 150);
+  const [title = ''] = await listVisibleTitles(page);
+  await dragLeft(page, getCard(page, title), 150);
   await capture('bookmarks-swipe');
   await page.mouse.up();
   await capture('bookmarks-undo');

@@ -1,11 +1,12 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, useWindowDimensions, View } from 'react-native';
 
 import type { ArticleCard } from '@/domain/article';
 import type { FeedRow } from '@/domain/feedRows';
 import type { ListSource } from '@/domain/listQuery';
 import { useArticleList } from '@/hooks/useArticleList';
+import { useSetting } from '@/hooks/useSettings';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -21,6 +22,8 @@ import { useListScroll } from './useListScroll';
 
 /** The next page starts to load this many screens before the last row. */
 const END_THRESHOLD_SCREENS = 1.5;
+/** In a lower window one expanded card fills the list, so only the mode "always" expands cards. */
+const MIN_HEIGHT_WITH_EXPANDED_CARDS = 480;
 
 interface ArticleListViewProps {
   source: ListSource;
@@ -47,6 +50,8 @@ export function ArticleListView({
     isActive,
   );
   const [sheetCard, setSheetCard] = useState<ArticleCard | null>(null);
+  const hasRoomToExpand = useWindowDimensions().height >= MIN_HEIGHT_WITH_EXPANDED_CARDS;
+  const canExpand = useSetting('expandedMode') === 'always' || hasRoomToExpand;
   const isShowingSaved = isOffline || (source.kind === 'search' && list.isFromCache);
   const hasBanner = isShowingSaved && (status === 'ready' || status === 'empty');
   // A failed page is retried by the footer's button only, or every failure would start a request.
@@ -60,11 +65,15 @@ export function ArticleListView({
         {row.type === 'sponsor' ? (
           <SponsorCard sponsor={row.sponsor} />
         ) : (
-          <ArticleListItem card={row.card} variant={row.type} onLongPress={setSheetCard} />
+          <ArticleListItem
+            card={row.card}
+            variant={canExpand ? row.type : 'compact'}
+            onLongPress={setSheetCard}
+          />
         )}
       </ListCell>
     ),
-    [],
+    [canExpand],
   );
 
   return (

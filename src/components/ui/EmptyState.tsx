@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -35,13 +36,23 @@ export function EmptyState({
   const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_WITH_ICON;
 
   return (
-    <View className="max-w-md grow items-center justify-center gap-2 self-center px-8 py-6">
+    <View
+      className={clsx(
+        'max-w-md grow items-center justify-center self-center',
+        hasIcon ? 'gap-2 px-8 py-6' : 'gap-1 px-4 py-2',
+      )}
+    >
       {hasIcon && (
         <View className={`mb-3 h-28 w-28 items-center justify-center rounded-full ${TONES[tone]}`}>
           <Icon name={icon} size={42} color={colors[tone]} />
         </View>
       )}
-      <Text role="heading" size="title" weight="extrabold" className="text-center">
+      <Text
+        role="heading"
+        size={hasIcon ? 'title' : 'subtitle'}
+        weight="extrabold"
+        className="text-center"
+      >
         {title}
       </Text>
       {description && (
