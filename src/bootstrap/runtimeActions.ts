@@ -51,7 +51,7 @@ export function subscribeToMyFeed(runtime: Runtime, listener: () => void): Unsub
     runtime.cache.events.subscribe(() => listener()),
     runtime.catalog.state.subscribe(() => listener()),
     runtime.queries.subscribeToChoices({ kind: 'myFeed' }, listener),
-    runtime.imageDownloader.passCompleted.subscribe(listener),
+    runtime.imageDownloader.imagesSaved.subscribe(listener),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

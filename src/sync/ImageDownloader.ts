@@ -16,6 +16,8 @@ import type { Connectivity } from './Connectivity';
 const CARD_IMAGE_ARTICLE_COUNT = 200;
 const BODY_IMAGE_ARTICLE_COUNT = 50;
 const CONCURRENT_DOWNLOAD_COUNT = 4;
+// Covers the widget's thumbnails, which come first. The app may be suspended before a pass ends.
+const LEADING_IMAGE_COUNT = 2 * CONCURRENT_DOWNLOAD_COUNT;
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 export interface ImageDownloaderDependencies {
@@ -31,7 +33,8 @@ export interface ImageDownloaderDependencies {
 
 /** Saves the images of bookmarks, logos and the newest My feed articles for offline reading. */
 export class ImageDownloader {
-  readonly passCompleted = new Emitter();
+  /** Emits as the leading images of a pass are saved, and at its end. */
+  readonly imagesSaved = new Emitter();
   private readonly queue = new TaskQueue();
   private controller = new AbortController();
   private queuedPass: Promise<void> | null = null;
@@ -82,7 +85,7 @@ export class ImageDownloader {
     const urls = await this.saveImages(feedUrls, limitBytes, signal, () => this.canSaveAhead());
     maintenance.setCurrentImages({ urls, limitBytes });
     await maintenance.enforceLimits();
-    this.passCompleted.emit();
+    this.imagesSaved.emit();
   }
 
   /** In order of priority. */
@@ -114,6 +117,7 @@ export class ImageDownloader {
       const sizes = await Promise.all(batch.map((url) => this.saveImage(url, signal)));
       byteCount += sumBy(sizes, (size) => size);
       attemptedUrls.push(...batch);
+      if (attemptedUrls.length <= LEADING_IMAGE_COUNT) this.imagesSaved.emit();
     }
     return attemptedUrls;
   }

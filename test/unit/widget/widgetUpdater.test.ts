@@ -92,6 +92,21 @@ describe('the snapshot', () => {
     expect(getSnapshot(app).headlines[0]?.thumbnailUri).toMatch(/^file:.*photo/);
   });
 
+  it('has its thumbnails while larger images are still downloading', async () => {
+    const app = await launchAppWithWidget();
+    const { fileStore, server } = app.services;
+    const downloadFile = fileStore.downloadFile.bind(fileStore);
+    fileStore.downloadFile = (url, name) =>
+      url.endsWith('width=720') ? new Promise(() => undefined) : downloadFile(url, name);
+    server.publish(...[...'abcdefgh'].map((mediaId) => buildArticle(buildImageFields(mediaId))));
+
+    await app.runtime.refresher.refresh('silent');
+    await flushPromises();
+
+    expect(getSnapshot(app).headlines.filter(({ thumbnailUri }) => thumbnailUri)).toHaveLength(5);
+    await app.runtime.imageDownloader.cancel();
+  });
+
   it('has no thumbnail while images are turned off', async () => {
     const app = await launchRefreshedApp([buildArticle(buildImageFields('photo'))]);
 
