@@ -42,6 +42,9 @@ function getViewStyle({ type, props }: LayoutNode, fontScale: number): CSSProper
       return {
         color,
         fontSize: (fontSize ?? 14) * fontScale,
+        // The line height of Roboto, and the font padding that a TextView adds around its lines.
+        lineHeight: 1.172,
+        marginBlock: '0.078em',
         fontWeight,
         textAlign,
         flexShrink: 0,

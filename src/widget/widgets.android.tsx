@@ -79,7 +79,7 @@ function HeadlinesLayout(props: AndroidLayoutProps, environment: WidgetEnvironme
   function renderHeadline(headline: WidgetHeadline): ReactElement {
     const { title, publisherName } = headline;
     const thumbnailUri = isLarge ? headline.thumbnailUri : undefined;
-    const verticalPadding = isLarge ? 9 : 7;
+    const verticalPadding = isLarge ? 9 : 5;
     return (
       <Box
         contentAlignment="centerEnd"
@@ -127,7 +127,7 @@ function HeadlinesLayout(props: AndroidLayoutProps, environment: WidgetEnvironme
     return (
       <Box
         contentAlignment="centerStart"
-        modifiers={[fillMaxSize(), padding(16, 0, 16, 8), openURL(props.feedUrl)]}
+        modifiers={[fillMaxSize(), padding(16, 0, 16, 0), openURL(props.feedUrl)]}
       >
         <Text color={colors.textSecondary} style={{ fontSize: 16 }}>
           {emptyText}
@@ -139,7 +139,14 @@ function HeadlinesLayout(props: AndroidLayoutProps, environment: WidgetEnvironme
   // The layout is told neither its size nor the font scale. A list lets the launcher display as
   // many rows as fit, and scroll to the others.
   return (
-    <Column modifiers={[fillMaxSize(), background(colors.background), cornerRadius(24)]}>
+    <Column
+      modifiers={[
+        fillMaxSize(),
+        background(colors.background),
+        cornerRadius(24),
+        padding(0, 0, 0, 8),
+      ]}
+    >
       {renderHeader()}
       {headlines.length > 0 ? (
         <LazyColumn modifiers={[fillMaxSize()]}>{headlines.map(renderRow)}</LazyColumn>

@@ -53,6 +53,26 @@ for (const [widgetTitle, headlineCount] of [
   );
 }
 
+for (const [widgetTitle, rowCount] of [
+  ['iOS medium, small phone, largest text', 3],
+  ['iOS large, small phone, largest text', 5],
+  ['Android medium', 3],
+  ['Android large', 5],
+] as const) {
+  test(`${rowCount} rows fit in the frame "${widgetTitle}"`, async ({ phone, homeScreen }) => {
+    await phone.launchAndOnboard();
+    await homeScreen.waitForSnapshot('thumbnailUri');
+    await homeScreen.open();
+
+    const widget = homeScreen.getWidget(widgetTitle);
+    await widget.evaluate((element) => element.scrollIntoView());
+
+    // Index 0 is the header.
+    const lastRow = widget.getByRole('link').nth(rowCount);
+    await expect(lastRow).toBeInViewport({ ratio: 0.98 });
+  });
+}
+
 test('a headline opens its full text offline', async ({ page, phone, server, homeScreen }) => {
   const title = 'Міст відкрили для пішоходів';
   await server.publishArticle({ title, bodyHtml: '<p>Першими мостом пройшли школярі.</p>' });
