@@ -119,6 +119,7 @@ export default function createConfig({ config }: ConfigContext): ConfigContext['
           widgets,
         },
       ],
+      './plugins/withAndroidLaunchLink',
       './plugins/withAndroidWidgetResources',
       './plugins/withAsyncStorageSize',
       './plugins/withIosBackupExclusion',

@@ -9,7 +9,16 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
-const PROVIDER_FILES = ['xml/headlines_info.xml', 'xml/large_headlines_info.xml'];
+const DRAWABLES = [
+  { asset: 'widget-logo.png', resource: 'drawable-xxhdpi/widget_logo.png' },
+  { asset: 'widget-preview-medium.png', resource: 'drawable-nodpi/widget_preview_medium.png' },
+  { asset: 'widget-preview-large.png', resource: 'drawable-nodpi/widget_preview_large.png' },
+];
+
+const PROVIDERS = [
+  { resource: 'xml/headlines_info.xml', previewImage: '@drawable/widget_preview_medium' },
+  { resource: 'xml/large_headlines_info.xml', previewImage: '@drawable/widget_preview_large' },
+];
 
 const PROVIDER_ATTRIBUTES = {
   // expo-widgets disables periodic rendering, but times must gain their date after midnight.
@@ -19,10 +28,10 @@ const PROVIDER_ATTRIBUTES = {
   'android:minResizeHeight': '110dp',
 };
 
-async function extendProvider(filePath: string): Promise<void> {
+async function extendProvider(filePath: string, previewImage: string): Promise<void> {
   const xml = await XML.readXMLAsync({ path: filePath });
   const provider = xml['appwidget-provider'] as { $: Record<string, string> };
-  Object.assign(provider.$, PROVIDER_ATTRIBUTES);
+  Object.assign(provider.$, PROVIDER_ATTRIBUTES, { 'android:previewImage': previewImage });
   await XML.writeXMLAsync({ path: filePath, xml });
 }
 
@@ -43,12 +52,11 @@ const withAndroidWidgetResources: ConfigPlugin = (config) =>
     async (finalConfig) => {
       const { projectRoot } = finalConfig.modRequest;
       const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(projectRoot);
-      await cp(
-        path.join(projectRoot, 'assets/widget-logo.png'),
-        path.join(resourceDirectory, 'drawable-xxhdpi/widget_logo.png'),
-      );
-      for (const providerFile of PROVIDER_FILES) {
-        await extendProvider(path.join(resourceDirectory, providerFile));
+      for (const { asset, resource } of DRAWABLES) {
+        await cp(path.join(projectRoot, 'assets', asset), path.join(resourceDirectory, resource));
+      }
+      for (const { resource, previewImage } of PROVIDERS) {
+        await extendProvider(path.join(resourceDirectory, resource), previewImage);
       }
       return finalConfig;
     },

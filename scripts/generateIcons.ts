@@ -1,6 +1,7 @@
-// Renders every raster icon in assets/ from assets/icon.svg.
+// Renders every raster image in assets/ from icon.svg and widget-preview.html.
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 import { chromium, type Page } from '@playwright/test';
 
@@ -41,6 +42,16 @@ async function renderVariant(page: Page, svg: string, variant: IconVariant): Pro
   });
 }
 
+async function renderWidgetPreviews(page: Page): Promise<void> {
+  await page.goto(pathToFileURL(path.join(ASSETS_DIRECTORY, 'widget-preview.html')).href);
+  for (const size of ['medium', 'large']) {
+    await page.locator(`#${size}`).screenshot({
+      path: path.join(ASSETS_DIRECTORY, `widget-preview-${size}.png`),
+      omitBackground: true,
+    });
+  }
+}
+
 /** The iOS extension has no asset catalog, so its layout receives the logo as a data URI. */
 async function writeLogoDataUri(): Promise<void> {
   const base64 = await readFile(path.join(ASSETS_DIRECTORY, WIDGET_LOGO.fileName), 'base64');
@@ -56,6 +67,7 @@ async function generateIcons(): Promise<void> {
     for (const variant of VARIANTS) {
       await renderVariant(page, svg, variant);
     }
+    await renderWidgetPreviews(await browser.newPage({ deviceScaleFactor: 2 }));
   } finally {
     await browser.close();
   }

@@ -6,6 +6,7 @@ import { getOutputPath, readOutputFile } from './support/outputFiles';
 import { getEmbeddedWidget } from './support/renderWidget';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
+const PACKAGE_DIRECTORY = `${MAIN_DIRECTORY}/java/app/hortai/reader`;
 
 let manifest: AndroidConfig.Manifest.AndroidManifest;
 
@@ -38,7 +39,7 @@ describe.each([
   });
 
   it('has a receiver class that names its layout', () => {
-    const source = readOutputFile(`${MAIN_DIRECTORY}/java/com/example/hortai/${name}Provider.kt`);
+    const source = readOutputFile(`${PACKAGE_DIRECTORY}/${name}Provider.kt`);
 
     expect(source).toContain(`ExpoWidgetsAppWidgetProvider("${name}")`);
   });
@@ -48,6 +49,14 @@ describe.each([
       'android:resizeMode': 'horizontal|vertical',
       'android:minResizeHeight': '110dp',
     });
+  });
+
+  it('has a picture in the picker', async () => {
+    const attributes = await readProviderAttributes(resourceName);
+
+    const imageName = attributes['android:previewImage']?.replace('@drawable/', '');
+    const imagePath = getOutputPath(`${MAIN_DIRECTORY}/res/drawable-nodpi/${imageName}.png`);
+    expect(existsSync(imagePath)).toBe(true);
   });
 
   it('is rendered again every 30 minutes, as its layout assumes', async () => {
@@ -78,6 +87,18 @@ describe('the Android app', () => {
 
   it('handles the app:// scheme', () => {
     expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toEqual(['app']);
+  });
+
+  it('clears the link of an intent that the system repeats', () => {
+    expect(readOutputFile(`${PACKAGE_DIRECTORY}/MainActivity.kt`)).toMatch(
+      /fun onCreate\([^}]+savedInstanceState != null \|\| isFromRecents\) intent\.data = null/,
+    );
+  });
+
+  it('stores a link that arrives before JavaScript listens', () => {
+    expect(readOutputFile(`${PACKAGE_DIRECTORY}/MainActivity.kt`)).toMatch(
+      /fun onNewIntent\([^}]+setIntent\(intent\)/,
+    );
   });
 
   it('raises the storage cap well above the largest cache limit', () => {

@@ -5,7 +5,7 @@ import { IOSConfig } from 'expo/config-plugins';
 
 import { getOutputPath, readOutputFile } from './support/outputFiles';
 
-const APP_GROUP = 'group.com.example.hortai';
+const APP_GROUP = 'group.app.hortai.reader';
 
 function readPlist(relativePath: string): Record<string, unknown> {
   return plist.parse(readOutputFile(`ios/${relativePath}`));
