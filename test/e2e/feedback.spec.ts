@@ -46,6 +46,25 @@ test('queued feedback is sent at the next launch', { tag: '@offline' }, async ({
   await expect(page.getByText('Sent', { exact: true })).toBeVisible();
 });
 
+test(
+  'queued feedback survives an offline restart and is sent on reconnection',
+  { tag: '@offline' },
+  async ({ page, phone }) => {
+    await phone.launchAndOnboard();
+    await openFeedback(page);
+    await phone.setAirplaneMode(true);
+    await sendMessage(page, MESSAGE);
+    await expect(page.getByText('Saved. We will send it as soon as we can.')).toBeVisible();
+    await phone.launch();
+    await openFeedback(page);
+    await expect(page.getByText('Queued', { exact: true })).toBeVisible();
+
+    await phone.setAirplaneMode(false);
+
+    await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+  },
+);
+
 test('the server accepts the longest message that the form accepts', async ({ page, phone }) => {
   await phone.launchAndOnboard();
   await openFeedback(page);
