@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { countCodePoints } from '@/utils/text';
 
-import { MAX_TAG_LENGTH, normalizeTag } from './tags';
+import { isTagTooLong, normalizeTag } from './tags';
 
 export const MAX_FILTER_NAME_LENGTH = 30;
 /** Include and exclude tags together. */
@@ -50,7 +50,7 @@ function validateName(name: string, otherNames: readonly string[]): FilterErrorC
 }
 
 function validateTags(tags: string[], precedingTags: string[]): FilterErrorCode | null {
-  if (tags.some((tag) => countCodePoints(tag) > MAX_TAG_LENGTH)) return 'tagTooLong';
+  if (tags.some(isTagTooLong)) return 'tagTooLong';
   if (tags.some((tag) => precedingTags.includes(tag))) return 'tagConflict';
   const exceedsLimit = precedingTags.length + tags.length > MAX_FILTER_TAG_COUNT;
   return tags.length > 0 && exceedsLimit ? 'tooManyTags' : null;

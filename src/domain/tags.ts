@@ -1,4 +1,5 @@
 import { removeDuplicates } from '@/utils/collections';
+import { countCodePoints } from '@/utils/text';
 
 import type { Language } from './language';
 import type { DictionaryTag } from './sources';
@@ -10,6 +11,10 @@ const MAX_SUGGESTION_COUNT = 8;
 /** Must agree with the server; both are tested against server/api/tag-normalization.json. */
 export function normalizeTag(text: string): string {
   return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase().replace(/[’ʼ]/g, "'");
+}
+
+export function isTagTooLong(tag: string): boolean {
+  return countCodePoints(tag) > MAX_TAG_LENGTH;
 }
 
 /** The API separates tags with commas, so a tag contains none. */
@@ -42,14 +47,18 @@ export class TagDictionary {
     return this.tagsByKey.get(tag)?.labels[language] ?? tag;
   }
 
-  /** Ranks an exact spelling first, then prefixes, then prefixes of a later word. */
-  suggestTags(text: string, excludedTags: readonly string[] = []): string[] {
+  /** Ranks an exact spelling, a prefix of the label in `language`, any prefix, then a later word. */
+  suggestTags(text: string, language: Language, excludedTags: readonly string[] = []): string[] {
     const prefix = normalizeInput(text);
     if (prefix === '') return [];
     const spellings = [...this.getSpellingIndex()];
+    const prefixMatches = spellings.filter(([spelling]) => spelling.startsWith(prefix));
     const matches = [
-      ...spellings.filter(([spelling]) => spelling === prefix),
-      ...spellings.filter(([spelling]) => spelling.startsWith(prefix)),
+      ...prefixMatches.filter(([spelling]) => spelling === prefix),
+      ...prefixMatches.filter(
+        ([spelling, key]) => spelling === normalizeTag(this.getLabel(key, language)),
+      ),
+      ...prefixMatches,
       ...spellings.filter(([spelling]) => spelling.includes(` ${prefix}`)),
     ];
     return removeDuplicates(matches.map(([, key]) => key))

@@ -11,7 +11,7 @@ export interface TagTools {
   resolveTag(text: string): string;
   /** One tag for a key and all its aliases. */
   resolveTags(texts: readonly string[]): string[];
-  suggestTags(text: string, excludedTags?: readonly string[]): string[];
+  suggestTags(text: string, excludedTags: readonly string[]): string[];
   frequentTags: string[];
 }
 
@@ -23,7 +23,7 @@ export function useTags(): TagTools {
       getLabel: (tag) => dictionary.getLabel(tag, language),
       resolveTag: (text) => dictionary.resolveTag(text),
       resolveTags: (texts) => dictionary.resolveTags(texts),
-      suggestTags: (text, excludedTags) => dictionary.suggestTags(text, excludedTags),
+      suggestTags: (text, excludedTags) => dictionary.suggestTags(text, language, excludedTags),
       frequentTags: sources.frequentTags,
     }),
     [dictionary, sources, language],

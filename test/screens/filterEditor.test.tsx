@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import type { FilterDraft } from '@/domain/filters';
 
 import { buildArticle, buildFilterDraft, buildPublisher, buildSources } from '../fakes/builders';
@@ -45,7 +46,7 @@ describe('saving', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('checkbox', { name: 'Money' })).toBeChecked();
-    expect(screen.getByRole('tab', { name: 'My feed' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'My feed' })).toBeSelected();
   });
 
   test('stores every field', async () => {
@@ -107,11 +108,14 @@ describe('tags', () => {
     expect(getTextField('Include tags')).toHaveDisplayValue('');
   });
 
-  test('adds the typed text on a comma', async () => {
+  test.each([
+    ['bridges', 'bridges,'],
+    ['bridges ', 'bridges, '],
+  ])('adds a tag when the text changes from "%s" to "%s"', async (oldText, newText) => {
     await openNewFilter();
 
-    await enterText('Include tags', 'bridges');
-    await enterText('Include tags', 'bridges,');
+    await enterText('Include tags', oldText);
+    await enterText('Include tags', newText);
 
     expect(screen.getByRole('button', { name: 'Remove tag bridges' })).toBeOnTheScreen();
   });
@@ -279,7 +283,7 @@ describe('leaving', () => {
     await pressButton('Delete filter');
 
     expect(filters.state.getState().filters).toEqual([]);
-    expect(screen.getByRole('tab', { name: 'My feed' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'My feed' })).toBeSelected();
   });
 
   test('keeps the filter when deletion is cancelled', async () => {

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { SearchField } from '@/components/ui/SearchField';
-import { MAX_TAG_LENGTH } from '@/domain/tags';
+import { isTagTooLong, MAX_TAG_LENGTH } from '@/domain/tags';
 import { useTags } from '@/hooks/useTags';
-import { countCodePoints } from '@/utils/text';
 
 interface TagInputProps {
   /** The field's accessibility label; defaults to `placeholder`. */
@@ -40,21 +39,22 @@ export function TagInput({
   const { t } = useLingui();
   const { getLabel, resolveTag, suggestTags } = useTags();
   const typedTag = resolveTag(text);
-  const isTooLong = countCodePoints(typedTag) > MAX_TAG_LENGTH;
+  const isTooLong = isTagTooLong(typedTag);
   const suggestions = suggestTags(text, tags);
   // Outlets' own tags are not in the dictionary, so the typed text is offered too.
   const isTypedTagOffered = typedTag !== '' && ![...tags, ...suggestions].includes(typedTag);
   const errorMessage = isTooLong ? t`A tag can have at most ${MAX_TAG_LENGTH} characters` : error;
 
   function addTag(tag: string): void {
-    if (isTooLong) return;
+    if (isTagTooLong(tag)) return;
     onChangeText('');
     if (tag !== '' && !tags.includes(tag)) onAddTag(tag);
   }
 
   function handleChangeText(newText: string): void {
-    if (newText === `${text},`) {
-      addTag(typedTag);
+    // A keyboard can correct the word, or move a space, in the same change that adds the comma.
+    if (newText.trimEnd().endsWith(',')) {
+      addTag(resolveTag(newText));
     } else {
       onChangeText(newText);
     }

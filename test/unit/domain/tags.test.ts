@@ -34,9 +34,18 @@ test.each([
   ['номіка', []],
   [' ', []],
 ])('suggests for "%s" the tags %j', (text, expected) => {
-  expect(dictionary.suggestTags(text)).toEqual(expected);
+  expect(dictionary.suggestTags(text, 'uk')).toEqual(expected);
 });
 
 test('does not suggest a tag that is already chosen', () => {
-  expect(dictionary.suggestTags('е', ['economy'])).toEqual(['energy']);
+  expect(dictionary.suggestTags('е', 'uk', ['economy'])).toEqual(['energy']);
+});
+
+test('ranks a label in the interface language before a label in another language', () => {
+  const mixedDictionary = new TagDictionary([
+    { key: 'europe', labels: { uk: 'Європа', en: 'Europe', ru: 'Европа' }, aliases: [] },
+    { key: 'energy', labels: { uk: 'Енергетика', en: 'Energy', ru: 'Энергетика' }, aliases: [] },
+  ]);
+
+  expect(mixedDictionary.suggestTags('е', 'uk')).toEqual(['energy', 'europe']);
 });
