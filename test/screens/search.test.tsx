@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
+
 import { buildArticle, buildSources, getTimeMinutesAgo } from '../fakes/builders';
 import { createTestServices } from '../fakes/createTestServices';
 import { pressButton, pressControl } from './formActions';
@@ -18,7 +20,7 @@ async function openSearch(services = createTestServices()) {
   );
   const runtime = await renderApp(services);
   await screen.findByText('News: loans');
-  await pressControl('tab', 'Search');
+  await pressControl(TAB_ROLE, 'Search');
   return { services, runtime };
 }
 
@@ -197,8 +199,17 @@ describe('My feed', () => {
 
     await pressButton('Show in feed');
 
-    expect(screen.getByRole('tab', { name: 'My feed' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'My feed' })).toBeSelected();
     expect(await listTitles()).toEqual(['News: clinic']);
+  });
+
+  test('Show in feed is not offered for several tags', async () => {
+    await openSearch();
+    await searchTag('health');
+
+    await searchTag('economy');
+
+    expect(screen.queryByRole('button', { name: 'Show in feed' })).toBeNull();
   });
 
   test('Show in feed replaces the active tags and saves no filter', async () => {

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
 import { Text } from '@/components/ui/Text';
-import { useShowToast } from '@/components/ui/ToastProvider';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -43,14 +42,13 @@ export function SearchActions({ tags }: { tags: string[] }): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
   const { filters } = useRuntime();
-  const showToast = useShowToast();
+  // A search matches any of its tags, but active tags combine with AND, so only one carries over.
+  const onlyTag = tags.length === 1 ? tags[0] : undefined;
 
-  function showInMyFeed(): void {
+  function showInMyFeed(tag: string): void {
     filters.clearFilters();
-    for (const tag of tags) filters.activateTag(tag);
+    filters.activateTag(tag);
     navigation.navigate('Tabs', { screen: 'MyFeed' });
-    // A search matches any of its tags, but active tags combine with AND.
-    if (tags.length > 1) showToast({ message: t`Showing news that has all of these tags` });
   }
 
   return (
@@ -60,7 +58,9 @@ export function SearchActions({ tags }: { tags: string[] }): ReactElement {
         isPrimary
         onPress={() => navigation.navigate('FilterEditor', { includeTags: tags })}
       />
-      <SearchAction label={t`Show in feed`} onPress={showInMyFeed} />
+      {onlyTag !== undefined && (
+        <SearchAction label={t`Show in feed`} onPress={() => showInMyFeed(onlyTag)} />
+      )}
     </View>
   );
 }
