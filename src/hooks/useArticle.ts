@@ -11,7 +11,7 @@ import { useIsOffline } from './useSyncStatus';
 const PENDING_BODY_POLL_INTERVAL_MS = 5000;
 const MAX_POLL_COUNT = 24;
 
-export interface ArticleView {
+export interface ArticleState {
   /** Null while nothing is known about the id; `body.status` then says why. */
   card: ArticleCard | null;
   body: BodyState;
@@ -26,7 +26,7 @@ function getRevalidation(remote: UseQueryResult<Article | null>, isOffline: bool
 }
 
 /** Shows the stored version at once, revalidates it, marks it read and protects it from eviction. */
-export function useArticle(id: string): ArticleView {
+export function useArticle(id: string): ArticleState {
   const { articles, cache, downloader, evictionGuard, readFlags, queryClient } = useRuntime();
   const isOffline = useIsOffline();
   useEffect(() => evictionGuard.protect([id]), [evictionGuard, id]);

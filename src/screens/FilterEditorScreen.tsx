@@ -1,65 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ChoiceField } from '@/components/filter/ChoiceField';
+import { DeleteFilterButton } from '@/components/filter/DeleteFilterButton';
 import { FilterFooter } from '@/components/filter/FilterFooter';
 import { FilterNameFields } from '@/components/filter/FilterNameFields';
 import { FilterTagField } from '@/components/filter/FilterTagField';
 import { useFilterChoices } from '@/components/filter/useFilterChoices';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { RoundButton } from '@/components/ui/RoundButton';
-import { EMPTY_FILTER_DRAFT, type FeedFilter, type FilterDraft } from '@/domain/filters';
+import { EMPTY_FILTER_DRAFT, type FilterDraft } from '@/domain/filters';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { TAG_FIELD_NAMES, useFilterForm } from '@/hooks/useFilterForm';
 import { useFilters } from '@/hooks/useFilters';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSectionScroll } from '@/hooks/useSectionScroll';
 import type { RootScreenProps } from '@/navigation/routes';
-
-// Below this height (a phone in landscape) a footer and the keyboard would cover the whole form.
-const MIN_HEIGHT_WITH_FOOTER = 480;
-
-interface DeleteFilterButtonProps {
-  filter: FeedFilter;
-  onConfirm: () => void;
-}
-
-function DeleteFilterButton({ filter, onConfirm }: DeleteFilterButtonProps): ReactElement {
-  const { t } = useLingui();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const filterName = filter.name;
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
-  function handleConfirm(): void {
-    setIsConfirming(false);
-    onConfirm();
-  }
-
-  return (
-    <>
-      <RoundButton icon="trash-2" label={t`Delete`} onPress={openSheet} />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t`Delete “${filterName}”?`}
-          description={t`The filter will no longer apply to My feed. No news is deleted.`}
-          confirmLabel={t`Delete filter`}
-          cancelLabel={t`Cancel`}
-          isDestructive
-          onConfirm={handleConfirm}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function FilterEditorScreen({
   navigation,
@@ -75,7 +34,8 @@ export function FilterEditorScreen({
   const choices = useFilterChoices(initialDraft);
   const discardGuard = useDiscardGuard(form.isDirty);
   const { scrollRef, recordOffset, scrollToSection } = useSectionScroll<keyof FilterDraft>();
-  const hasFooter = useWindowDimensions().height >= MIN_HEIGHT_WITH_FOOTER;
+  // In a short window a footer and the keyboard would cover the whole form.
+  const hasFooter = !useIsShortWindow();
 
   function saveFilter(draft: FilterDraft): void {
     runtime.filters.saveFilter(draft, filter?.id);

@@ -5,7 +5,7 @@ import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { MissingCatalogState } from '@/components/publisher/MissingCatalogState';
-import { PublisherGrid } from '@/components/publisher/PublisherGrid';
+import { PublisherGrid, PublisherGridSkeleton } from '@/components/publisher/PublisherGrid';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -33,10 +33,10 @@ function PublisherResults({ searchText, onSelect }: PublisherResultsProps): Reac
     onPress: () => navigation.navigate('FeedSettings', { section: 'publishers' }),
   };
 
-  if (publishers.length === 0) return <MissingCatalogState />;
+  if (publishers.length === 0) return <MissingCatalogState skeleton={<PublisherGridSkeleton />} />;
   if (matches.length === 0 && query === '') {
     return (
-      <EmptyState icon="grid" title={t`All publishers are switched off`} action={settingsAction} />
+      <EmptyState icon="grid" title={t`All publishers are switched off`} description={t`Switch on at least one to see its news.`} action={settingsAction} />
     );
   }
   if (matches.length === 0) {

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { memo, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ArticleListView } from '@/components/feed/ArticleListView';
 import { getRubricStyle } from '@/components/feed/rubricStyles';
@@ -10,11 +10,9 @@ import { RubricTabs } from '@/components/feed/RubricTabs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useRubrics } from '@/hooks/useSources';
 import { removeDuplicates } from '@/utils/collections';
-
-// The header does not scroll away, so a phone in landscape has room for the tabs only.
-const MIN_HEIGHT_WITH_TITLE = 480;
 
 interface RubricPageProps {
   rubricId: string;
@@ -54,7 +52,7 @@ const RubricPage = memo(function RubricPage({ rubricId, isActive }: RubricPagePr
 export function RubricsScreen(): ReactElement {
   const { t } = useLingui();
   const navigation = useNavigation();
-  const hasTitle = useWindowDimensions().height >= MIN_HEIGHT_WITH_TITLE;
+  const hasTitle = !useIsShortWindow();
   const rubrics = useRubrics().filter(({ isEnabled }) => isEnabled);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [visitedIds, setVisitedIds] = useState<string[]>([]);
@@ -67,6 +65,7 @@ export function RubricsScreen(): ReactElement {
         <EmptyState
           icon="layers"
           title={t`All rubrics are switched off`}
+          description={t`Switch on at least one to see its news.`}
           action={{ label: t`Choose rubrics`, onPress: () => navigation.navigate('FeedSettings') }}
         />
       </Screen>

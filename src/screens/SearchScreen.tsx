@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
+import { ScrollView, View, type ScrollViewInstance } from 'react-native';
 
 import { ArticleListView } from '@/components/feed/ArticleListView';
 import { TagInput } from '@/components/filter/TagInput';
@@ -11,9 +11,7 @@ import { MAX_SEARCH_TAG_COUNT, useSearchTags } from '@/components/search/useSear
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-
-// Below this height (a phone in landscape) the title would leave no room for the first result.
-const MIN_HEIGHT_WITH_TITLE = 480;
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 export function SearchScreen(): ReactElement {
   const { t } = useLingui();
@@ -21,8 +19,8 @@ export function SearchScreen(): ReactElement {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   useScrollToTop(scrollViewRef);
   const hasTags = tags.length > 0;
-  const { height } = useWindowDimensions();
-  const hasTitle = !hasTags || height >= MIN_HEIGHT_WITH_TITLE;
+  // In a short window the title would push the suggestions under the keyboard.
+  const hasTitle = !useIsShortWindow();
 
   const header = (
     <>

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useOptionalImage } from '@/hooks/useOptionalImage';
 
 import { ZoomableImage } from './ZoomableImage';
 
-// Keeps the headline on the first screen of a phone in landscape.
-const MIN_HEIGHT_FOR_FULL_FRAME = 480;
-
+/** The flatter frame keeps the headline on the first screen. */
 export function useLeadImageAspectRatio(): number {
-  return useWindowDimensions().height >= MIN_HEIGHT_FOR_FULL_FRAME ? 16 / 9 : 11 / 4;
+  return useIsShortWindow() ? 11 / 4 : 16 / 9;
 }
 
 export function LeadImage({ url }: { url: string | null }): ReactElement | null {

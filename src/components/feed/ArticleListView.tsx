@@ -1,11 +1,12 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 
 import type { ArticleCard } from '@/domain/article';
 import type { FeedRow } from '@/domain/feedRows';
 import type { ListSource } from '@/domain/listQuery';
 import { useArticleList } from '@/hooks/useArticleList';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSetting } from '@/hooks/useSettings';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 import { useTheme } from '@/theme/ThemeContext';
@@ -22,8 +23,6 @@ import { useListScroll } from './useListScroll';
 
 /** The next page starts to load this many screens before the last row. */
 const END_THRESHOLD_SCREENS = 1.5;
-/** In a lower window one expanded card fills the list, so only the mode "always" expands cards. */
-const MIN_HEIGHT_WITH_EXPANDED_CARDS = 480;
 
 interface ArticleListViewProps {
   source: ListSource;
@@ -45,17 +44,20 @@ export function ArticleListView({
   const list = useArticleList(source);
   const { rows, status, generation } = list;
   const isOffline = useIsOffline();
-  const { listRef, visibleHeaderHeight, handleScroll, handleLayoutCommit } = useListScroll(
+  const { listRef, visibleHeaderHeight, isAtTop, handleScroll, handleLayoutCommit } = useListScroll(
     generation,
     isActive,
   );
   const [sheetCard, setSheetCard] = useState<ArticleCard | null>(null);
-  const hasRoomToExpand = useWindowDimensions().height >= MIN_HEIGHT_WITH_EXPANDED_CARDS;
+  // In a short window one expanded card fills the list, so only the mode "always" expands cards.
+  const hasRoomToExpand = !useIsShortWindow();
   const canExpand = useSetting('expandedMode') === 'always' || hasRoomToExpand;
   const isShowingSaved = isOffline || (source.kind === 'search' && list.isFromCache);
   const hasBanner = isShowingSaved && (status === 'ready' || status === 'empty');
   // A failed page is retried by the footer's button only, or every failure would start a request.
   const canLoadMore = status === 'ready' && list.footer === 'idle';
+
+  const refreshList = (): void => list.refresh(isAtTop);
 
   // Keys differ between generations, or FlashList would hold the old first row in view.
   const getRowKey = useCallback((row: FeedRow) => `${generation}:${row.key}`, [generation]);
@@ -92,7 +94,7 @@ export function ArticleListView({
           </View>
         }
         ListEmptyComponent={
-          <ListPlaceholder status={status} emptyState={emptyState} onRetry={list.refresh} />
+          <ListPlaceholder status={status} emptyState={emptyState} onRetry={refreshList} />
         }
         ListFooterComponent={
           status === 'ready' ? (
@@ -102,7 +104,7 @@ export function ArticleListView({
         refreshControl={
           <RefreshControl
             refreshing={list.isPulling}
-            onRefresh={list.refresh}
+            onRefresh={refreshList}
             tintColor={colors.textSecondary}
             colors={[colors.accent]}
             progressBackgroundColor={colors.surface}

@@ -5,15 +5,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
-import { PublisherGridSkeleton } from './PublisherGrid';
-
-/** Replaces the grid until the list of publishers has been downloaded once. */
-export function MissingCatalogState(): ReactElement {
+/** Replaces a list of publishers until the catalog has been downloaded once. */
+export function MissingCatalogState({ skeleton }: { skeleton: ReactElement }): ReactElement {
   const { t } = useLingui();
   const { refresher } = useRuntime();
   const { isOffline, isRefreshing } = useSyncStatus();
 
-  if (isRefreshing) return <PublisherGridSkeleton />;
+  if (isRefreshing) return skeleton;
   return (
     <EmptyState
       tone="warning"
@@ -21,7 +19,7 @@ export function MissingCatalogState(): ReactElement {
       title={t`Couldn't load the publishers`}
       description={
         isOffline
-          ? t`You are offline. They will appear once you are connected.`
+          ? t`You are offline. The list will load once you are connected.`
           : t`The news service is not responding. Try again in a moment.`
       }
       action={{ label: t`Retry`, onPress: () => void refresher.refresh('manual') }}

@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MissingCatalogState } from '@/components/publisher/MissingCatalogState';
 import { PublisherLogo } from '@/components/publisher/PublisherLogo';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -14,7 +15,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useSettings';
 import { useSortedPublishers } from '@/hooks/useSortedPublishers';
 import type { PublisherOption } from '@/hooks/useSources';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { SettingsGroup } from './SettingsGroup';
 import { ROW_CLASS_NAME } from './SettingsRow';
@@ -28,38 +28,19 @@ const GROUP_TITLES: Record<Language, MessageDescriptor> = {
   ru: msg`In Russian`,
 };
 
-function PublishersPlaceholder(): ReactElement {
-  const { t } = useLingui();
-  const { refresher } = useRuntime();
-  const { isOffline, isRefreshing } = useSyncStatus();
-
-  if (isRefreshing) {
-    return (
-      <Skeleton>
-        <SettingsGroup>
-          {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-            <View key={index} className={ROW_CLASS_NAME}>
-              <SkeletonBlock className="h-9 w-9 rounded-[10px]" />
-              <SkeletonBlock className="h-3.5 w-2/5 rounded-full" />
-              <SkeletonBlock className="ml-auto h-7 w-12 rounded-full" />
-            </View>
-          ))}
-        </SettingsGroup>
-      </Skeleton>
-    );
-  }
+function PublisherRowsSkeleton(): ReactElement {
   return (
-    <EmptyState
-      tone="warning"
-      icon={isOffline ? 'wifi-off' : 'alert-triangle'}
-      title={t`Couldn't load the publishers`}
-      description={
-        isOffline
-          ? t`You are offline. The list will load once you are connected.`
-          : t`The news service is not responding. Try again in a moment.`
-      }
-      action={{ label: t`Retry`, onPress: () => void refresher.refresh('manual') }}
-    />
+    <Skeleton>
+      <SettingsGroup>
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <View key={index} className={ROW_CLASS_NAME}>
+            <SkeletonBlock className="h-9 w-9 rounded-[10px]" />
+            <SkeletonBlock className="h-3.5 w-2/5 rounded-full" />
+            <SkeletonBlock className="ml-auto h-7 w-12 rounded-full" />
+          </View>
+        ))}
+      </SettingsGroup>
+    </Skeleton>
   );
 }
 
@@ -109,7 +90,7 @@ export function PublisherSettings(): ReactElement {
   const { t } = useLingui();
   const publishers = useSortedPublishers();
   const [searchText, setSearchText] = useState('');
-  if (publishers.length === 0) return <PublishersPlaceholder />;
+  if (publishers.length === 0) return <MissingCatalogState skeleton={<PublisherRowsSkeleton />} />;
 
   const query = normalizeTag(searchText);
   const matches = publishers.filter(({ name }) => normalizeTag(name).includes(query));

@@ -25,6 +25,8 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         aria-label={props.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
+        // In landscape Android's full-screen editor would cover the suggestions and results.
+        disableFullscreenUI
         enterKeyHint="search"
         keyboardAppearance={kind}
         placeholderTextColor={colors.textSecondary}
