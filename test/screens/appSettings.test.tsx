@@ -5,7 +5,7 @@ import type { PurchaseOutcome, RestoreOutcome } from '@/platform/Billing';
 
 import { buildArticles } from '../fakes/builders';
 import { createTestServices } from '../fakes/createTestServices';
-import { pressButton, pressControl } from './formActions';
+import { adjustSlider, getNativeSlider, pressButton, pressControl } from './formActions';
 import { renderApp } from './renderApp';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
@@ -27,6 +27,16 @@ describe('themes', () => {
     await pressControl('radio', 'Forest');
 
     expect(getRadio('Forest')).toBeChecked();
+  });
+
+  test('wraps the swatches when their own container is narrow', async () => {
+    await openSettings();
+
+    await fireEvent(screen.getByLabelText('Theme'), 'layout', {
+      nativeEvent: { layout: { width: 280 } },
+    });
+
+    expect(getRadio('Forest').parent).toHaveStyle({ width: '33.33%' });
   });
 
   test('applies the theme of the season when the switch is turned on', async () => {
@@ -89,7 +99,7 @@ describe('offline reading', () => {
 
   test('keeps the stored limit while the slider is dragged', async () => {
     const getSettings = await openSettings();
-    const slider = screen.getByLabelText('Cache size limit');
+    const slider = getNativeSlider('Cache size limit');
 
     await fireEvent(slider, 'slidingStart', 150);
     await fireEvent(slider, 'valueChange', 50);
@@ -100,7 +110,7 @@ describe('offline reading', () => {
 
   test('stores the limit when the slider is released', async () => {
     const getSettings = await openSettings();
-    const slider = screen.getByLabelText('Cache size limit');
+    const slider = getNativeSlider('Cache size limit');
 
     await fireEvent(slider, 'slidingStart', 150);
     await fireEvent(slider, 'slidingComplete', 300);
@@ -111,18 +121,26 @@ describe('offline reading', () => {
   test('stores the step of a screen reader at once', async () => {
     const getSettings = await openSettings();
 
-    await fireEvent(screen.getByLabelText('Cache size limit'), 'valueChange', 160);
+    await adjustSlider('Cache size limit', 'increment');
 
     expect(getSettings().cacheLimitMb).toBe(160);
   });
 
-  test('changes when photos are saved', async () => {
+  test('keeps the step of a screen reader within the range', async () => {
+    await openSettings({ cacheLimitMb: 50 });
+
+    await adjustSlider('Cache size limit', 'decrement');
+
+    expect(screen.getByText(/ of 50 MB$/)).toBeOnTheScreen();
+  });
+
+  test('changes when images are saved', async () => {
     await openSettings();
 
-    await pressButton('Save photos, On Wi-Fi');
+    await pressButton('Save images, On Wi-Fi');
     await pressControl('radio', 'Never');
 
-    expect(screen.getByRole('button', { name: 'Save photos, Never' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save images, Never' })).toBeOnTheScreen();
   });
 
   test('clears the cache after confirmation', async () => {

@@ -34,3 +34,19 @@ export async function performSystemBack() {
   if (!nativeScreen) throw new Error('No screen has preventNativeDismiss set');
   await fireEvent(nativeScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
 }
+
+/** The native slider, which is hidden from screen readers inside the adjustable element. */
+export function getNativeSlider(label: string) {
+  const [slider] = screen
+    .getByRole('adjustable', { name: label })
+    .queryAll(({ props }) => props.minimumValue !== undefined);
+  if (!slider) throw new Error(`The screen has no slider with the label "${label}"`);
+  return slider;
+}
+
+/** A screen reader's swipe up or down on a slider. */
+export async function adjustSlider(label: string, actionName: 'increment' | 'decrement') {
+  await fireEvent(screen.getByRole('adjustable', { name: label }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}

@@ -7,8 +7,8 @@ test('app settings and licences', async ({ page, phone, t, capture }) => {
   await getButton(page, t('App settings')).click();
   await capture('settings');
 
-  await getRow(page, t('Save photos')).click();
-  await capture('settings-save-photos');
+  await getRow(page, t('Save images')).click();
+  await capture('settings-save-images');
   await closeSheet(page);
 
   await getRow(page, t('Clear cache')).click();

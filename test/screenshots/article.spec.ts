@@ -83,6 +83,16 @@ test('reading settings', async ({ page, phone, server, t, capture }) => {
   await capture('article-reading-settings-changed');
 });
 
+test('season question in the reading settings', async ({ page, phone, server, t, capture }) => {
+  await page.getByRole('button', { name: t('App settings') }).click();
+  await page.getByRole('switch', { name: t('Switch by season') }).click();
+  await page.getByRole('button', { name: t('Back'), exact: true }).click();
+  await openArticle(page, phone, await findArticle(server, ARTICLE_SLUGS.long));
+  await page.getByRole('button', { name: t('Reading settings') }).click();
+  await page.getByRole('radio', { name: t('Ocean') }).click();
+  await capture('article-season-question');
+});
+
 test('unusual content', async ({ page, phone, server, capture }) => {
   const article = await findArticle(server, ARTICLE_SLUGS.longHeadline);
   const publishedAt = new Date(Date.parse(article.publishedAt) - 3 * DAY_MS).toISOString();

@@ -29,18 +29,14 @@ export function ReadingSettingsSheet({ onClose }: { onClose: () => void }): Reac
         label={t`Font size`}
         valueText={i18n.number(fontSize)}
         value={fontSize}
-        minimumValue={FONT_SIZE_RANGE.min}
-        maximumValue={FONT_SIZE_RANGE.max}
-        step={FONT_SIZE_RANGE.step}
+        range={FONT_SIZE_RANGE}
         onValueChange={(value) => settings.update({ fontSize: value })}
       />
       <LabeledSlider
         label={t`Line spacing`}
         valueText={i18n.number(lineSpacing)}
         value={lineSpacing}
-        minimumValue={LINE_SPACING_RANGE.min}
-        maximumValue={LINE_SPACING_RANGE.max}
-        step={LINE_SPACING_RANGE.step}
+        range={LINE_SPACING_RANGE}
         onValueChange={(value) => settings.update({ lineSpacing: value })}
       />
       <View className="gap-3">

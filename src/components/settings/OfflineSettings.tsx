@@ -44,9 +44,7 @@ function CacheLimitSlider(): ReactElement {
         accessibilityLabel={t`Cache size limit`}
         valueText={t`${usedMb} of ${limitMb} MB`}
         value={storedLimitMb}
-        minimumValue={CACHE_LIMIT_MB_RANGE.min}
-        maximumValue={CACHE_LIMIT_MB_RANGE.max}
-        step={CACHE_LIMIT_MB_RANGE.step}
+        range={CACHE_LIMIT_MB_RANGE}
         onSlidingStart={() => (isSlidingRef.current = true)}
         onValueChange={handleValueChange}
         onSlidingComplete={handleSlidingComplete}
@@ -82,7 +80,7 @@ function ClearCacheRow(): ReactElement {
       {isConfirming && (
         <ConfirmSheet
           title={t`Clear the cache?`}
-          description={t`Downloaded news and photos will be removed from this phone. Bookmarks, filters and read marks stay.`}
+          description={t`Downloaded news and images will be removed from this phone. Bookmarks, filters and read marks stay.`}
           confirmLabel={t`Clear`}
           cancelLabel={t`Cancel`}
           isDestructive
@@ -106,7 +104,7 @@ export function OfflineSettings(): ReactElement {
       <CacheLimitSlider />
       <OptionRow
         leading={<IconCircle icon="image" tint="sky" />}
-        label={t`Save photos`}
+        label={t`Save images`}
         options={[
           { value: 'always', label: t`Always`, description: t`On Wi-Fi and mobile data` },
           { value: 'wifi', label: t`On Wi-Fi`, description: t`Uses no mobile data` },

@@ -56,7 +56,7 @@ export function ThemePicker(): ReactElement {
 
   return (
     <View className="gap-3">
-      <ThemeSwatchGroup label={t`Theme`} value={themeId} onChange={handleChange} />
+      {/* The swatches end the reading sheet, so a question under them would be off the screen. */}
       {pendingThemeId !== null && (
         <SeasonQuestion
           themeId={pendingThemeId}
@@ -64,6 +64,7 @@ export function ThemePicker(): ReactElement {
           onCancel={() => setPendingThemeId(null)}
         />
       )}
+      <ThemeSwatchGroup label={t`Theme`} value={themeId} onChange={handleChange} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ScalePressable } from '@/components/ui/ScalePressable';
@@ -10,8 +10,8 @@ import { THEME_IDS, type ThemeId } from '@/domain/themeId';
 import { THEME_NAMES } from './themeNames';
 import { ThemeSwatch } from './ThemeSwatch';
 
-// Below this window width, divided by the font scale, six names do not fit in one row.
-const MIN_SINGLE_ROW_WIDTH = 355;
+// Below this width, divided by the font scale, six names do not fit in one row.
+const MIN_SINGLE_ROW_WIDTH = 305;
 
 interface ThemeSwatchGroupProps {
   label: string;
@@ -21,11 +21,17 @@ interface ThemeSwatchGroupProps {
 
 export function ThemeSwatchGroup({ label, value, onChange }: ThemeSwatchGroupProps): ReactElement {
   const { t } = useLingui();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
   const swatchWidth = width / fontScale >= MIN_SINGLE_ROW_WIDTH ? '16.66%' : '33.33%';
 
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-y-2">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap gap-y-2"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {THEME_IDS.map((themeId) => {
         const isSelected = themeId === value;
         const name = t(THEME_NAMES[themeId]);

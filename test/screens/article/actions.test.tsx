@@ -4,7 +4,7 @@ import * as Clipboard from 'expo-clipboard';
 import { FONT_FAMILIES } from '@/theme/fontFamilies';
 import { THEMES } from '@/theme/themes';
 
-import { pressButton, pressControl } from '../formActions';
+import { adjustSlider, getNativeSlider, pressButton, pressControl } from '../formActions';
 import { ARTICLE_ID, LINK, openArticle, TITLE } from './support';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -91,7 +91,7 @@ describe('reading settings', () => {
   test('applies the font size while the slider moves', async () => {
     await openSettings();
 
-    await fireEvent(screen.getByLabelText('Font size'), 'valueChange', 24);
+    await fireEvent(getNativeSlider('Font size'), 'valueChange', 24);
 
     expect(getBodyText().parent).toHaveStyle({ fontSize: 24, lineHeight: 36 });
   });
@@ -99,9 +99,18 @@ describe('reading settings', () => {
   test('applies the line spacing while the slider moves', async () => {
     await openSettings();
 
-    await fireEvent(screen.getByLabelText('Line spacing'), 'valueChange', 1.8);
+    await fireEvent(getNativeSlider('Line spacing'), 'valueChange', 1.8);
 
     expect(getBodyText().parent).toHaveStyle({ fontSize: 18, lineHeight: 32 });
+  });
+
+  test('tells a screen reader the line spacing after its step', async () => {
+    await openSettings();
+
+    await adjustSlider('Line spacing', 'decrement');
+
+    const slider = screen.getByRole('adjustable', { name: 'Line spacing' });
+    expect(slider).toHaveAccessibilityValue({ text: '1.4' });
   });
 
   test('applies the font', async () => {
