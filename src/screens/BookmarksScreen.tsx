@@ -28,6 +28,7 @@ function BookmarksPlaceholder({ status, retry }: Omit<BookmarksView, 'cards'>): 
         tone="warning"
         icon="alert-triangle"
         title={t`Couldn't open your bookmarks`}
+        description={t`They are still on your phone. Try again in a moment.`}
         action={{ label: t`Retry`, onPress: retry }}
       />
     );
@@ -36,7 +37,7 @@ function BookmarksPlaceholder({ status, retry }: Omit<BookmarksView, 'cards'>): 
     <EmptyState
       icon="bookmark"
       title={t`Save articles to read later`}
-      description={t`They stay on your phone with their photos and open without a connection.`}
+      description={t`They stay on your phone with their images and open without a connection.`}
       action={{
         label: t`Go to the feed`,
         onPress: () => navigation.navigate('Tabs', { screen: 'MyFeed' }),

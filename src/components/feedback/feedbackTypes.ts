@@ -15,7 +15,7 @@ interface FeedbackTypeDetails {
 export const FEEDBACK_TYPE_DETAILS: Record<FeedbackType, FeedbackTypeDetails> = {
   source: {
     name: msg`Suggest source`,
-    placeholder: msg`Which outlet should we add, and why?`,
+    placeholder: msg`Which publisher should we add, and why?`,
     icon: 'rss',
     tint: 'sky',
   },

@@ -50,7 +50,7 @@ export function AppearanceSettings(): ReactElement {
             onChange={(showImages) => settings.update({ showImages })}
           />
           <SwitchRow
-            leading={<IconCircle icon="square" tint="violet" />}
+            leading={<IconCircle icon="align-justify" tint="violet" />}
             label={t`Dividers`}
             isOn={values.showDividers}
             onChange={(showDividers) => settings.update({ showDividers })}

@@ -49,7 +49,7 @@ export function SampleCards(): ReactElement {
           <ArticleCardView
             variant={isExpanded && showImages ? 'expanded' : 'compact'}
             title={title}
-            summary={t`An expanded card adds a large photo and a short summary of the story.`}
+            summary={t`An expanded card adds a large image and a short summary of the story.`}
             publisher={{ id: 'hortai', name: t`Hortai`, logoUrl: null }}
             age={formatAge(i18n, toTimestamp(nowMs - SAMPLE_AGE_MS), nowMs).short}
             image={<SampleImage />}

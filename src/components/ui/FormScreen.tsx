@@ -25,9 +25,16 @@ export function FormScreen({
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so it may cover the same padding of the footer.
+      keyboardVerticalOffset={footer ? -bottom : 0}
+      style={{ flex: 1 }}
+    >
       <Screen>
-        <StackHeader title={title} actions={actions} />
+        <View className="w-full max-w-column self-center">
+          <StackHeader title={title} actions={actions} />
+        </View>
         <Animated.ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"

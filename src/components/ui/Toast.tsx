@@ -39,11 +39,12 @@ export function Toast({ message, icon, action, onDismiss }: ToastProps): ReactEl
         bottom: bottom + BOTTOM_OFFSET,
         alignSelf: 'center',
         maxWidth: '92%',
+        pointerEvents: action ? 'auto' : 'none',
       }}
     >
       <View
         role="alert"
-        className="min-h-12 flex-row items-center gap-2.5 rounded-control border border-border bg-surface-muted px-4"
+        className="min-h-12 flex-row items-center gap-2.5 rounded-control border border-accent bg-surface-muted px-4"
         style={{ boxShadow: FLOATING_SHADOW }}
       >
         {icon && <Icon name={icon} size={18} color={colors.accent} />}
