@@ -55,9 +55,18 @@ function parseServerArguments(): string[] {
 
 function startMetro(apiUrl: string): ChildProcess {
   const expoArguments = ['start', '--port', String(METRO_PORT), '--offline'];
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+  // Expo's server calls Promise.withResolvers on every reload, and Node 20 lacks it.
+  const nodeArguments = ['--require', require.resolve('core-js/es/promise/with-resolvers')];
+  const expoCli = require.resolve('expo/bin/cli');
+  return spawn(process.execPath, [...nodeArguments, expoCli, ...expoArguments], {
     cwd: path.join(REPOSITORY_DIRECTORY, 'dev'),
-    env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl, EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: apiUrl,
+      EXPO_NO_TELEMETRY: '1',
+      // Without it, Expo downloads React Native DevTools at start-up.
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }
