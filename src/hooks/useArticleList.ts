@@ -27,8 +27,8 @@ export interface ArticleListView {
   generation: number;
   loadMore(): void;
   showNew(): void;
-  /** Pull to refresh, and Retry in every status. */
-  refresh(): void;
+  /** Pull to refresh, and Retry in every status. `isAtTop` is called when the refresh ends. */
+  refresh(isAtTop: () => boolean): void;
 }
 
 /** `source` is compared by value, so it can be an inline object. */
@@ -64,7 +64,7 @@ export function useArticleList(source: ListSource): ArticleListView {
     () => ({
       loadMore: () => void list.loadMore(),
       showNew: () => void list.restart(),
-      refresh: () => void list.pull(),
+      refresh: (isAtTop: () => boolean) => void list.pull(isAtTop),
     }),
     [list],
   );

@@ -101,12 +101,14 @@ export class ArticleList {
     if (!isLoading && (hasMore || failure === 'error')) await this.load(false);
   }
 
-  async pull(): Promise<void> {
+  /** Refreshes, then restarts unless the reader has meanwhile scrolled away from the top. */
+  async pull(isAtTop: () => boolean): Promise<void> {
     const { refresher } = this.dependencies;
     this.state.setState({ isPulling: true });
     await refresher.refreshNewest('manual');
     this.state.setState({ isPulling: false });
     const { items, failure } = this.state.getState();
+    if (items.length > 0 && !isAtTop()) return;
     const isCurrent = items.length > 0 && failure === null && this.countNew() === 0;
     if (!isCurrent || this.mayHaveGap || this.source.kind === 'search') await this.restart();
   }

@@ -11,6 +11,8 @@ type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 export interface ListScroll {
   listRef: RefObject<FlashListRef<FeedRow> | null>;
   visibleHeaderHeight: SharedValue<number>;
+  /** True until the first row starts to scroll out of view. */
+  isAtTop(): boolean;
   handleScroll(event: ScrollEvent): void;
   handleLayoutCommit(): void;
 }
@@ -28,13 +30,19 @@ export function useListScroll(generation: number, isActive: boolean): ListScroll
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [generation]);
 
+  function isAtTop(): boolean {
+    return scrollOffset.current <= headerHeight.current;
+  }
+
   function updateVisibleHeaderHeight(): void {
     visibleHeaderHeight.set(Math.max(headerHeight.current - scrollOffset.current, 0));
   }
 
   function handleScroll({ nativeEvent }: ScrollEvent): void {
+    const wasAtTop = isAtTop();
     scrollOffset.current = nativeEvent.contentOffset.y;
-    updateVisibleHeaderHeight();
+    // Each update is a call to the UI thread, and below the header the height is constant.
+    if (wasAtTop || isAtTop()) updateVisibleHeaderHeight();
   }
 
   // FlashList keeps the position when rows above it change size, but not when the header does,
@@ -51,5 +59,5 @@ export function useListScroll(generation: number, isActive: boolean): ListScroll
     updateVisibleHeaderHeight();
   }
 
-  return { listRef, visibleHeaderHeight, handleScroll, handleLayoutCommit };
+  return { listRef, visibleHeaderHeight, isAtTop, handleScroll, handleLayoutCommit };
 }

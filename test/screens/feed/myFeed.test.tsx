@@ -70,6 +70,21 @@ describe('rows', () => {
     expect(await findCard('Arrived')).toBeOnTheScreen();
   });
 
+  test('stay as they are if the reader scrolls down before a pull ends', async () => {
+    const services = createServicesWith(buildArticle({ title: 'Shown' }));
+    await renderApp(services);
+    await findCard('Shown');
+    services.server.publish(buildArticle({ title: 'Arrived', publishedAt: getTimeMinutesAgo(1) }));
+    await fireEvent.scroll(screen.getByTestId('article-list'), {
+      nativeEvent: { contentOffset: { x: 0, y: 50 } },
+    });
+
+    await pullToRefresh();
+
+    expect(await screen.findByRole('button', { name: '1 new' })).toBeOnTheScreen();
+    expect(listCardTitles()).toEqual(['Shown']);
+  });
+
   test('end with a footer that says so', async () => {
     await renderApp(createServicesWith(buildArticle()));
 
@@ -113,6 +128,18 @@ describe('a failed older page', () => {
 
     expect(services.server.requests).toHaveLength(expectedRequestCount);
   });
+});
+
+test('a failed refresh keeps the rows and says so', async () => {
+  const services = createServicesWith(buildArticle({ title: 'Budget' }));
+  await renderApp(services);
+  await findCard('Budget');
+  services.server.fault = 500;
+
+  await pullToRefresh();
+
+  expect(await screen.findByText("Couldn't refresh")).toBeOnTheScreen();
+  expect(listCardTitles()).toEqual(['Budget']);
 });
 
 describe('without rows', () => {

@@ -168,9 +168,21 @@ describe('a refresh', () => {
     const list = await openList(app);
     app.services.server.publish(buildArticle({ id: 'new' }));
 
-    await list.pull();
+    await list.pull(() => true);
 
     expect(getListIds(list)[0]).toBe('new');
+  });
+
+  test('counts new articles instead if the reader scrolls away during a pull', async () => {
+    const app = await launchRefreshedApp(buildArticles(30));
+    const list = await openList(app);
+    const expectedIds = getListIds(list);
+    app.services.server.publish(buildArticle({ id: 'new' }));
+
+    await list.pull(() => false);
+
+    expect(getListIds(list)).toEqual(expectedIds);
+    expect(list.state.getState().newCount).toBe(1);
   });
 
   test('corrects a card in place and keeps its form', async () => {

@@ -56,7 +56,7 @@ test('a pull repairs a list that crossed a gap offline', async () => {
   setConnection(app, 'wifi');
   await flushPromises();
 
-  await list.pull();
+  await list.pull(() => true);
   await scrollToEnd(list);
 
   expect(getListIds(list)).toEqual(getIds(articles));
