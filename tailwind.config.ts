@@ -42,6 +42,8 @@ export default {
     },
     extend: {
       borderRadius: { control: '16px', card: '18px', 'card-large': '20px', group: '24px' },
+      // The height above the tab bar that a toast can cover.
+      padding: { toast: '84px' },
       maxWidth: { column: '680px' },
     },
   },

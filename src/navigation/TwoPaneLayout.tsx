@@ -46,6 +46,7 @@ export function TwoPaneLayout({ children }: PropsWithChildren): ReactElement {
             {articleId === null ? (
               <Screen>
                 <EmptyState
+                  isFullHeight
                   icon="newspaper"
                   title={t`Choose an article`}
                   description={t`It will open here, beside the list.`}

@@ -18,7 +18,7 @@ interface FooterMessageProps extends PropsWithChildren {
 function FooterMessage({ icon, message, children }: FooterMessageProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View className="items-center gap-2 px-8 pb-8 pt-5">
+    <View className="items-center gap-2 px-8 pb-toast pt-5">
       <Icon name={icon} size={22} color={colors.textSecondary} />
       <Text size="small" tone="secondary" className="text-center">
         {message}

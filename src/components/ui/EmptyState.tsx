@@ -14,7 +14,7 @@ const MIN_HEIGHT_WITH_LARGE_LAYOUT = 660;
 
 const LAYOUTS = {
   large: { container: 'gap-2 px-8', circle: 'mb-3 h-28 w-28', iconSize: 42, titleSize: 'title' },
-  small: { container: 'gap-1 px-4', circle: 'mb-2 h-16 w-16', iconSize: 28, titleSize: 'subtitle' },
+  small: { container: 'gap-1 px-5', circle: 'mb-2 h-16 w-16', iconSize: 28, titleSize: 'subtitle' },
 } as const;
 
 const TONES = {
