@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ScalePressable } from '@/components/ui/ScalePressable';
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/theme/ThemeContext';
 
@@ -38,7 +39,7 @@ export function TabBar({
         return (
           <ScalePressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={options?.tabBarAccessibilityLabel ?? options?.title}
             aria-selected={isFocused}
             onPress={handlePress}

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import * as ArticleViewModule from '@/components/article/ArticleView';
 
 import { buildArticle } from '../fakes/builders';
@@ -50,12 +51,12 @@ afterEach(() => jest.restoreAllMocks());
 
 test('Back from a linked article leads to My feed, whichever tab was open', async () => {
   const services = await renderFeed();
-  await pressControl('tab', 'Bookmarks');
+  await pressControl(TAB_ROLE, 'Bookmarks');
   await openLink(services);
 
   await pressButton('Back');
 
-  expect(screen.getByRole('tab', { name: 'My feed' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'My feed' })).toBeSelected();
 });
 
 test('a link closes an open sheet', async () => {

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipScrollView, type ChipScrollViewRef } from '@/components/ui/ChipScrollView';
 import { useFilters } from '@/hooks/useFilters';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTags } from '@/hooks/useTags';
@@ -20,7 +20,7 @@ export function FilterChipRow(): ReactElement {
   const runtime = useRuntime();
   const { filters, pinnedFilters, activeTags } = useFilters();
   const { getLabel, frequentTags } = useTags();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useRef<ChipScrollViewRef>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const suggestedTags = frequentTags
     .filter((tag) => !activeTags.includes(tag))
@@ -38,14 +38,7 @@ export function FilterChipRow(): ReactElement {
 
   return (
     <>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        // iOS scrolls to the top on a press of the status bar only if one scroll view accepts it.
-        scrollsToTop={false}
-        contentContainerClassName="gap-2 px-4 pb-2.5"
-      >
+      <ChipScrollView ref={scrollViewRef}>
         {pinnedFilters.map((filter) => (
           <SavedFilterChip key={filter.id} filter={filter} onEdit={editFilter} />
         ))}
@@ -94,7 +87,7 @@ export function FilterChipRow(): ReactElement {
             />
           );
         })}
-      </ScrollView>
+      </ChipScrollView>
       {isSheetOpen && <FilterListSheet onEdit={editFilter} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -1,56 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
-import { useRef, type ComponentRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { ScalePressable } from '@/components/ui/ScalePressable';
-import { Text } from '@/components/ui/Text';
+import { Chip } from '@/components/ui/Chip';
+import { ChipScrollView, type ChipScrollViewRef } from '@/components/ui/ChipScrollView';
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import type { RubricOption } from '@/hooks/useSources';
-import { FIXED_COLORS } from '@/theme/palette';
-import { useTheme } from '@/theme/ThemeContext';
 
 import { getRubricStyle } from './rubricStyles';
 
-/** A selected tab scrolls this far from the edge, which keeps its predecessor within reach. */
+/** A selected tab scrolls this far from the edge, which keeps its predecessor visible. */
 const SELECTED_TAB_INSET = 72;
-
-interface RubricTabProps {
-  rubric: RubricOption;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function RubricTab({ rubric, isSelected, onPress }: RubricTabProps): ReactElement {
-  const { colors } = useTheme();
-  const { icon, color } = getRubricStyle(rubric.id);
-
-  return (
-    <ScalePressable
-      role="tab"
-      aria-label={rubric.title}
-      aria-selected={isSelected}
-      onPress={onPress}
-      className="py-1"
-    >
-      <View
-        className="min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1"
-        style={{
-          backgroundColor: isSelected ? color : colors.surface,
-          borderColor: isSelected ? color : colors.border,
-        }}
-      >
-        <Icon
-          name={icon}
-          size={15}
-          color={isSelected ? FIXED_COLORS.white : colors.textSecondary}
-        />
-        <Text size="small" weight="semibold" tone={isSelected ? 'white' : 'secondary'}>
-          {rubric.title}
-        </Text>
-      </View>
-    </ScalePressable>
-  );
-}
 
 interface RubricTabsProps {
   rubrics: RubricOption[];
@@ -60,7 +20,7 @@ interface RubricTabsProps {
 
 export function RubricTabs({ rubrics, selectedId, onSelect }: RubricTabsProps): ReactElement {
   const { t } = useLingui();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useRef<ChipScrollViewRef>(null);
   const tabOffsets = useRef(new Map<string, number>());
 
   function selectTab(rubricId: string): void {
@@ -71,26 +31,23 @@ export function RubricTabs({ rubrics, selectedId, onSelect }: RubricTabsProps): 
 
   return (
     <View role="tablist" aria-label={t`Rubrics`}>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        scrollsToTop={false}
-        contentContainerClassName="gap-2 px-4 pb-2.5"
-      >
-        {rubrics.map((rubric) => (
+      <ChipScrollView ref={scrollViewRef}>
+        {rubrics.map(({ id, title }) => (
           <View
-            key={rubric.id}
-            onLayout={({ nativeEvent }) => tabOffsets.current.set(rubric.id, nativeEvent.layout.x)}
+            key={id}
+            onLayout={({ nativeEvent }) => tabOffsets.current.set(id, nativeEvent.layout.x)}
           >
-            <RubricTab
-              rubric={rubric}
-              isSelected={rubric.id === selectedId}
-              onPress={() => selectTab(rubric.id)}
+            <Chip
+              role={TAB_ROLE}
+              label={title}
+              icon={getRubricStyle(id).icon}
+              isSelected={id === selectedId}
+              selectedColor={getRubricStyle(id).color}
+              onPress={() => selectTab(id)}
             />
           </View>
         ))}
-      </ScrollView>
+      </ChipScrollView>
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FIXED_COLORS } from '@/theme/palette';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
@@ -11,6 +11,8 @@ import { Text } from './Text';
 interface ChipProps extends Omit<ScalePressableProps, 'children' | 'className'> {
   label: string;
   isSelected?: boolean;
+  /** A solid colour that replaces the accent while the chip is selected. */
+  selectedColor?: string;
   icon?: IconName;
   trailingIcon?: IconName;
 }
@@ -19,13 +21,19 @@ interface ChipProps extends Omit<ScalePressableProps, 'children' | 'className'> 
 export function Chip({
   label,
   isSelected = false,
+  selectedColor,
   icon,
   trailingIcon,
   role = 'button',
   ...props
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
-  const iconColor = isSelected ? colors.accent : colors.textSecondary;
+  const selectedColors = selectedColor
+    ? { background: selectedColor, content: FIXED_COLORS.white }
+    : { background: colors.accentMuted, content: colors.accent };
+  const { background, content } = isSelected
+    ? selectedColors
+    : { background: colors.surface, content: colors.textSecondary };
   const isCheckable = role === 'checkbox' || role === 'radio' || role === 'switch';
 
   return (
@@ -38,22 +46,23 @@ export function Chip({
       {...props}
     >
       <View
-        className={clsx(
-          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
-          isSelected ? 'border-accent-muted bg-accent-muted' : 'border-border bg-surface',
-        )}
+        className="min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1"
+        style={{
+          backgroundColor: background,
+          borderColor: isSelected ? background : colors.border,
+        }}
       >
-        {icon && <Icon name={icon} size={14} color={iconColor} />}
+        {icon && <Icon name={icon} size={14} color={content} />}
         <Text
           size="small"
           weight="semibold"
-          tone={isSelected ? 'accent' : 'secondary'}
+          style={{ color: content }}
           numberOfLines={1}
           className="shrink"
         >
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={14} color={iconColor} />}
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={content} />}
       </View>
     </ScalePressable>
   );

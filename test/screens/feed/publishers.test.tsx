@@ -70,6 +70,18 @@ describe('the grid', () => {
     expect(await screen.findByRole('heading', { name: 'Nothing found' })).toBeOnTheScreen();
   });
 
+  test('leads to the settings when every publisher is off', async () => {
+    const services = createTestServices();
+    services.server.sources = buildSources({ publishers: [buildPublisher({ id: 'obrii' })] });
+    await renderApp(services, { publisherChoices: { obrii: false } });
+    await pressTab('Publishers');
+    await screen.findByRole('heading', { name: 'All publishers are switched off' });
+
+    await pressButton('Choose publishers');
+
+    expect(await screen.findByRole('heading', { name: 'Feed settings' })).toBeOnTheScreen();
+  });
+
   test('loads after Retry when the first download failed', async () => {
     const services = createTestServices();
     services.server.fault = 500;

@@ -1,11 +1,12 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tabRole';
 import { INITIAL_SOURCES } from '@/domain/initialSources';
 
 import { buildArticle } from '../../fakes/builders';
 import { createTestServices } from '../../fakes/createTestServices';
 import { renderApp } from '../renderApp';
-import { createServicesWith, listCardTitles, pressTab } from './support';
+import { createServicesWith, listCardTitles, pressButton, pressTab } from './support';
 
 const RUBRIC_IDS = INITIAL_SOURCES.rubrics.map(({ id }) => id);
 
@@ -17,7 +18,7 @@ test('lists the enabled rubrics in the order of the reader', async () => {
 
   await pressTab('Rubrics');
 
-  const tabs = screen.getAllByRole('tab', { name: /Sport|World|War/ });
+  const tabs = screen.getAllByRole(TAB_ROLE, { name: /Sport|World|War/ });
   expect(tabs.map((tab) => within(tab).getByText(/./).props.children)).toEqual(['Sport', 'War']);
 });
 
@@ -41,7 +42,7 @@ test('selects the first rubric when the chosen one is switched off', async () =>
 
   await act(async () => runtime.settings.setRubricEnabled('sport', false));
 
-  expect(screen.getByRole('tab', { name: 'War' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'War' })).toBeSelected();
 });
 
 test('explains a rubric without news', async () => {
@@ -52,10 +53,12 @@ test('explains a rubric without news', async () => {
   expect(await screen.findByText('No news in this rubric yet')).toBeOnTheScreen();
 });
 
-test('offers the settings when every rubric is off', async () => {
+test('leads to the settings when every rubric is off', async () => {
   await renderApp(createTestServices(), { disabledRubricIds: RUBRIC_IDS });
-
   await pressTab('Rubrics');
+  await screen.findByRole('heading', { name: 'All rubrics are switched off' });
 
-  expect(await screen.findByRole('button', { name: 'Choose rubrics' })).toBeOnTheScreen();
+  await pressButton('Choose rubrics');
+
+  expect(await screen.findByRole('heading', { name: 'Feed settings' })).toBeOnTheScreen();
 });

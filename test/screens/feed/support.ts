@@ -1,8 +1,14 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { Article } from '@/api/generated/hortai.schemas';
+import { TAB_ROLE } from '@/components/ui/tabRole';
 
 import { createTestServices, type TestServices } from '../../fakes/createTestServices';
+
+/** After a tab change React Navigation updates its state on a 32 ms timer. */
+const TAB_TRANSITION_MS = 40;
 
 export function createServicesWith(...articles: Article[]) {
   const services = createTestServices();
@@ -34,7 +40,8 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function pressTab(name: string) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
+  await userEvent.press(await screen.findByRole(TAB_ROLE, { name }));
+  await act(() => setTimeout(TAB_TRANSITION_MS));
 }
 
 export async function runCardAction(title: string, actionLabel: string) {
