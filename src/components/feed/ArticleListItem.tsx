@@ -18,6 +18,9 @@ import { ArticleCardView, type CardVariant } from './ArticleCardView';
 import { formatAge } from './timeLabels';
 import { useCardActions } from './useCardActions';
 
+/** Without a delay, the touch that starts a scroll shrinks the card under it. */
+const PRESS_DELAY_MS = 80;
+
 interface ArticleListItemProps {
   card: ArticleCard;
   variant: CardVariant;
@@ -67,6 +70,7 @@ export const ArticleListItem = memo(function ArticleListItem({
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={handleAccessibilityAction}
       disabled={isDisabled}
+      unstable_pressDelay={PRESS_DELAY_MS}
       onPress={() => openArticle(card.id)}
       onLongPress={handleLongPress}
     >

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { clsx } from 'clsx';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FadingImage } from '@/components/ui/FadingImage';
@@ -31,13 +32,21 @@ function getInitial(name: string): string {
 /** Decorative. A monogram replaces a logo that is missing, fails to load or is switched off. */
 export function PublisherLogo({ publisher, size }: PublisherLogoProps): ReactElement {
   const image = useOptionalImage(publisher.logoUrl);
+  const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
   const shape = { width: size, height: size, borderRadius: size * RADIUS_RATIO };
 
   if (image) {
-    // Outlets draw their logos for white pages, often on a transparent background.
+    // Outlets draw their logos for white pages, often on a transparent background. Until a logo
+    // has loaded, the white would show as a blank square in a dark theme.
+    const background = loadedUrl === image.url ? 'bg-white' : 'bg-surface-muted';
     return (
-      <View aria-hidden className="overflow-hidden bg-white" style={shape}>
-        <FadingImage image={image} contentFit="contain" />
+      <View aria-hidden className={clsx('overflow-hidden', background)} style={shape}>
+        <FadingImage
+          image={image}
+          contentFit="contain"
+          isRepeated
+          onLoad={() => setLoadedUrl(image.url)}
+        />
       </View>
     );
   }

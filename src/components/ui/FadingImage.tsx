@@ -10,6 +10,8 @@ const FADE_DURATION_MS = 200;
 interface FadingImageProps {
   image: OptionalImage;
   contentFit?: ImageContentFit;
+  /** For an image that many list cells repeat: it is kept in memory and appears without a fade. */
+  isRepeated?: boolean;
   onLoad?: (event: ImageLoadEventData) => void;
 }
 
@@ -17,6 +19,7 @@ interface FadingImageProps {
 export function FadingImage({
   image,
   contentFit = 'cover',
+  isRepeated = false,
   onLoad,
 }: FadingImageProps): ReactElement {
   const isMotionReduced = useReducedMotion();
@@ -27,7 +30,8 @@ export function FadingImage({
       alt=""
       accessible={false}
       contentFit={contentFit}
-      transition={isMotionReduced ? 0 : FADE_DURATION_MS}
+      cachePolicy={isRepeated ? 'memory-disk' : 'disk'}
+      transition={isRepeated || isMotionReduced ? 0 : FADE_DURATION_MS}
       onLoad={onLoad}
       onError={image.onError}
       style={StyleSheet.absoluteFill}
