@@ -13,6 +13,8 @@ const VARIANTS = {
   secondary: { className: 'bg-accent-muted', tone: 'accent' },
   danger: { className: 'bg-surface-muted', tone: 'danger' },
 } as const;
+// Not dimmed by opacity: the label can say why the button is disabled, so it must stay legible.
+const DISABLED_VARIANT = { className: 'bg-surface-muted', tone: 'secondary' } as const;
 
 interface ButtonProps {
   label: string;
@@ -32,7 +34,8 @@ export function Button({
   isBusy = false,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { className, tone } = VARIANTS[variant];
+  const { className, tone } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const contentColor = colors[tone === 'secondary' ? 'textSecondary' : tone];
 
   return (
     <ScalePressable
@@ -43,11 +46,10 @@ export function Button({
       className={clsx(
         'min-h-[52px] flex-row items-center justify-center gap-2 rounded-control px-6 py-3',
         className,
-        isDisabled && 'opacity-50',
       )}
     >
-      {isBusy && <ActivityIndicator color={colors[tone]} />}
-      {icon && !isBusy && <Icon name={icon} size={18} color={colors[tone]} />}
+      {isBusy && <ActivityIndicator color={contentColor} />}
+      {icon && !isBusy && <Icon name={icon} size={18} color={contentColor} />}
       <Text weight="bold" tone={tone} className="shrink text-center">
         {label}
       </Text>
