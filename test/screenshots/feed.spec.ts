@@ -40,6 +40,9 @@ test('onboarding', async ({ page, phone, t, capture }) => {
   await page.getByRole('checkbox').nth(10).click();
   await page.getByRole('checkbox').nth(7).click();
   await capture('onboarding-some-off');
+
+  for (const tile of await page.getByRole('checkbox').all()) await tile.uncheck();
+  await capture('onboarding-all-off');
 });
 
 test('My feed', async ({ page, phone, server, t, capture }) => {
@@ -117,8 +120,8 @@ test('My feed with filters', async ({ page, phone, t, capture }) => {
   await capture('feed-empty-pinned');
 });
 
-test('My feed in other layouts', async ({ page, phone, t, capture }) => {
-  await phone.launchAndOnboard();
+test('My feed in other layouts', async ({ page, phone, server, t, capture }) => {
+  await Promise.all([waitForSavedImages(page, server), phone.launchAndOnboard()]);
   await getButton(page, t('Feed settings')).click();
   await page.getByRole('radio', { name: t('Appearance') }).click();
   await page.getByRole('switch', { name: t('Dividers') }).click();
