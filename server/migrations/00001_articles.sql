@@ -31,8 +31,9 @@ CREATE INDEX articles_list_order ON articles (published_at DESC, id);
 CREATE INDEX articles_by_publisher ON articles (publisher_id, published_at DESC, id) INCLUDE (rubric_id);
 CREATE INDEX articles_by_rubric ON articles (rubric_id, published_at DESC, id) INCLUDE (publisher_id);
 CREATE INDEX articles_by_update ON articles (updated_at, published_at) INCLUDE (id);
+-- The second column lets the index itself intersect a common tag with a rubric.
 -- Every tag search reads the whole pending list, so it is kept small (kilobytes).
-CREATE INDEX articles_by_tag ON articles USING gin (tags) WITH (gin_pending_list_limit = 256);
+CREATE INDEX articles_by_tag ON articles USING gin (tags, (ARRAY[rubric_id])) WITH (gin_pending_list_limit = 256);
 
 -- With the default sample the planner overestimates rare tags and scans articles_list_order for them.
 ALTER TABLE articles ALTER COLUMN tags SET STATISTICS 500;

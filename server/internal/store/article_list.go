@@ -113,7 +113,7 @@ func (s *Store) filterArticles(ctx context.Context, query ArticleQuery) *gorm.DB
 		rows = rows.Where("tags && ?", pq.StringArray(query.Tags))
 	}
 	if len(query.RubricIDs) > 0 {
-		rows = rows.Where("rubric_id = ANY (?)", pq.StringArray(query.RubricIDs))
+		rows = rows.Where(query.getRubricCondition(), pq.StringArray(query.RubricIDs))
 	}
 	if len(query.PublisherIDs) > 0 {
 		rows = rows.Where("publisher_id = ANY (?)", pq.StringArray(query.PublisherIDs))
@@ -122,6 +122,15 @@ func (s *Store) filterArticles(ctx context.Context, query ArticleQuery) *gorm.DB
 		rows = rows.Where("id = ANY (?)", pq.StringArray(query.IDs))
 	}
 	return rows
+}
+
+// getRubricCondition returns one of two equivalent conditions: the form that articles_by_tag
+// serves together with tags, or the form that articles_by_rubric serves.
+func (query ArticleQuery) getRubricCondition() string {
+	if len(query.Tags) > 0 {
+		return "ARRAY[rubric_id] && ?"
+	}
+	return "rubric_id = ANY (?)"
 }
 
 func readInListOrder(rows *gorm.DB, rowLimit int) ([]Article, error) {

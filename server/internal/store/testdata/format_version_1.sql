@@ -152,7 +152,7 @@ ALTER TABLE ONLY public.publishers
     ADD CONSTRAINT publishers_pkey PRIMARY KEY (id);
 CREATE INDEX articles_by_publisher ON public.articles USING btree (publisher_id, published_at DESC, id) INCLUDE (rubric_id);
 CREATE INDEX articles_by_rubric ON public.articles USING btree (rubric_id, published_at DESC, id) INCLUDE (publisher_id);
-CREATE INDEX articles_by_tag ON public.articles USING gin (tags) WITH (gin_pending_list_limit='256');
+CREATE INDEX articles_by_tag ON public.articles USING gin (tags, (ARRAY[rubric_id])) WITH (gin_pending_list_limit='256');
 CREATE INDEX articles_by_update ON public.articles USING btree (updated_at, published_at) INCLUDE (id);
 CREATE INDEX articles_list_order ON public.articles USING btree (published_at DESC, id);
 CREATE INDEX feed_items_by_page_due ON public.feed_items USING btree (publisher_id, page_due_at) WHERE (page_due_at IS NOT NULL);
