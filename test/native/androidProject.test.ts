@@ -112,7 +112,7 @@ describe('the Android app', () => {
       ?.filter(({ $ }) => $['tools:node'] !== 'remove')
       .map(({ $ }) => $['android:name']);
 
-    expect(permissions).toEqual(['android.permission.INTERNET', 'android.permission.VIBRATE']);
+    expect(permissions).toEqual(['android.permission.INTERNET']);
   });
 
   it('stays out of cloud backup', () => {
