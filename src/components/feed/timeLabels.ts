@@ -1,5 +1,5 @@
 import type { I18n } from '@lingui/core';
-import { msg, plural } from '@lingui/core/macro';
+import { msg, plural, select } from '@lingui/core/macro';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Timestamp } from '@/domain/time';
 
@@ -57,11 +57,13 @@ export function formatAge(i18n: I18n, publishedAt: Timestamp, nowMs: number): Ag
 export function formatLastRefresh(i18n: I18n, refreshedAtMs: number, nowMs: number): string {
   const refreshedAt = new Date(refreshedAtMs);
   const time = i18n.date(refreshedAt, { hour: '2-digit', minute: '2-digit' });
+  // The Ukrainian preposition depends on the hour.
+  const hour = String(refreshedAt.getHours());
   if (refreshedAt.toDateString() === new Date(nowMs).toDateString()) {
-    return i18n._(msg`Updated at ${time}`);
+    return i18n._(msg`Updated ${select(hour, { other: 'at' })} ${time}`);
   }
   const date = formatDate(i18n, refreshedAt, nowMs, 'long');
-  return i18n._(msg`Updated on ${date} at ${time}`);
+  return i18n._(msg`Updated on ${date} ${select(hour, { other: 'at' })} ${time}`);
 }
 
 /** "Monday, 11 January", capitalized in the languages that write weekdays in lower case. */

@@ -1,4 +1,4 @@
-import { formatAge, formatToday } from '@/components/feed/timeLabels';
+import { formatAge, formatLastRefresh, formatToday } from '@/components/feed/timeLabels';
 import { createI18n } from '@/i18n/createI18n';
 
 import { getTimeMinutesAgo, TEST_NOW_MS } from '../../fakes/builders';
@@ -39,6 +39,17 @@ test('a device clock that is a year behind gives the full date, not "just now"',
   const publishedAt = new Date(2028, 0, 2, 12).toISOString();
 
   expect(formatAge(i18n, publishedAt, TEST_NOW_MS).spoken).toMatch(/^2 січня 2028/);
+});
+
+test.each([
+  [13, 9, 'Оновлено о 09:05'],
+  [13, 11, 'Оновлено об 11:05'],
+  [12, 11, 'Оновлено 12 січня об 11:05'],
+])('a refresh on day %d in hour %d reads "%s"', (day, hour, expected) => {
+  const refreshedAtMs = new Date(2027, 0, day, hour, 5).getTime();
+  const nowMs = new Date(2027, 0, 13, 12).getTime();
+
+  expect(formatLastRefresh(i18n, refreshedAtMs, nowMs)).toBe(expected);
 });
 
 test('the weekday of today is capitalized and in the nominative case', () => {
