@@ -72,7 +72,9 @@ export function RubricsScreen(): ReactElement {
     );
   }
 
-  const mountedIds = removeDuplicates([...visitedIds, activeRubric.id]);
+  const mountedIds = removeDuplicates([...visitedIds, activeRubric.id]).filter((visitedId) =>
+    rubrics.some(({ id }) => id === visitedId),
+  );
 
   function selectRubric(rubricId: string): void {
     setVisitedIds(mountedIds);
