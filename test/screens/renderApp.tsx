@@ -1,4 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
+
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/bootstrap/App';
 import { createRuntime } from '@/bootstrap/createRuntime';
@@ -6,6 +8,13 @@ import type { Settings } from '@/domain/settings';
 import { RuntimeContext } from '@/hooks/useRuntime';
 
 import type { TestServices } from '../fakes/createTestServices';
+
+const TAB_TRANSITION_MS = 40;
+
+/** The tab navigator sets state 32 ms after a mount or a tab change, which must be inside `act`. */
+export async function waitForTabTransition() {
+  await act(() => setTimeout(TAB_TRANSITION_MS));
+}
 
 /** Renders the whole app on `services`, past onboarding unless `settings` says otherwise. */
 export async function renderApp(services: TestServices, settings: Partial<Settings> = {}) {
@@ -16,6 +25,7 @@ export async function renderApp(services: TestServices, settings: Partial<Settin
       <App />
     </RuntimeContext>,
   );
+  await waitForTabTransition();
   return runtime;
 }
 

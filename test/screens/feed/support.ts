@@ -1,14 +1,10 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { Article } from '@/api/generated/hortai.schemas';
 import { TAB_ROLE } from '@/components/ui/tabRole';
 
 import { createTestServices, type TestServices } from '../../fakes/createTestServices';
-
-/** After a tab change React Navigation updates its state on a 32 ms timer. */
-const TAB_TRANSITION_MS = 40;
+import { waitForTabTransition } from '../renderApp';
 
 export function createServicesWith(...articles: Article[]) {
   const services = createTestServices();
@@ -41,7 +37,7 @@ export async function pressButton(name: string | RegExp) {
 
 export async function pressTab(name: string) {
   await userEvent.press(await screen.findByRole(TAB_ROLE, { name }));
-  await act(() => setTimeout(TAB_TRANSITION_MS));
+  await waitForTabTransition();
 }
 
 export async function runCardAction(title: string, actionLabel: string) {
