@@ -36,7 +36,12 @@ function PublisherResults({ searchText, onSelect }: PublisherResultsProps): Reac
   if (publishers.length === 0) return <MissingCatalogState skeleton={<PublisherGridSkeleton />} />;
   if (matches.length === 0 && query === '') {
     return (
-      <EmptyState icon="grid" title={t`All publishers are switched off`} description={t`Switch on at least one to see its news.`} action={settingsAction} />
+      <EmptyState
+        icon="grid"
+        title={t`All publishers are switched off`}
+        description={t`Switch on at least one to see its news.`}
+        action={settingsAction}
+      />
     );
   }
   if (matches.length === 0) {
