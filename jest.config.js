@@ -24,6 +24,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
+  // Reanimated's last frame can run after a file ends, and a write to a cleaned global crashes Jest.
+  testEnvironmentOptions: { globalsCleanup: 'off' },
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/jest/emptyModule.js',
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -43,8 +45,6 @@ function createPlatformProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    // Reanimated's last frame can run after a file ends, and a write to a cleaned global crashes Jest.
-    testEnvironmentOptions: { globalsCleanup: 'off' },
     testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jest/nativeModules.js'],
