@@ -57,10 +57,15 @@ type KeyMatch struct {
 // MatchKeys returns the stored items that keys belong to, by key.
 func (s *Store) MatchKeys(ctx context.Context, keys []string) (map[string]KeyMatch, error) {
 	var matches []KeyMatch
+	// LIMIT makes each key one index look-up. With `key = ANY`, the planner reads the whole table
+	// on every poll until it has tens of thousands of rows.
 	err := s.db.WithContext(ctx).Raw(`
-		SELECT key, article_id, publisher_id, fingerprint, last_listed_at IS NOT NULL AS is_purged
-		FROM item_keys JOIN feed_items USING (article_id)
-		WHERE key = ANY (?)`, pq.StringArray(keys)).Scan(&matches).Error
+		SELECT matched.*
+		FROM unnest(?::text[]) AS requested (key), LATERAL (
+			SELECT key, article_id, publisher_id, fingerprint, last_listed_at IS NOT NULL AS is_purged
+			FROM item_keys JOIN feed_items USING (article_id)
+			WHERE key = requested.key LIMIT 1
+		) AS matched`, pq.StringArray(keys)).Scan(&matches).Error
 	if err != nil {
 		return nil, fmt.Errorf("match item keys: %w", err)
 	}
