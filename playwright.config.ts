@@ -1,23 +1,9 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
 import type { Language } from '@/domain/language';
 import type { ThemeId } from '@/domain/themeId';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-  return executablePath;
-}
+import { findChromium } from './scripts/findChromium';
 
 /** `npm run screenshots` captures every screen and state once per variant. */
 const SCREENSHOT_VARIANTS: [ThemeId, Language, string][] = [

@@ -5,6 +5,8 @@ import { pathToFileURL } from 'node:url';
 
 import { chromium, type Page } from '@playwright/test';
 
+import { findChromium } from './findChromium';
+
 interface IconVariant {
   fileName: string;
   size: number;
@@ -61,7 +63,7 @@ async function writeLogoDataUri(): Promise<void> {
 
 async function generateIcons(): Promise<void> {
   const svg = await readFile(path.join(ASSETS_DIRECTORY, 'icon.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const variant of VARIANTS) {
